@@ -1,0 +1,1 @@
+"""Nail detection and design rendering. This package imports no web or database code."""

@@ -1,0 +1,4 @@
+export const MIN_PHOTO_SHORT_SIDE = 512;
+export const MAX_PHOTO_LONG_SIDE = 1536;
+export const MAX_BRIEF_LENGTH = 280;
+export const GENERATION_TIMEOUT_MS = 60_000;

@@ -1,0 +1,85 @@
+"""The room that the top coat reflects, shared by all nails so that their highlights agree."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from lunula.tryon.rendering.arrays import (
+    FloatArray,
+    blur_field,
+    evaluate_gaussian,
+    generate_noise,
+    smoothstep,
+    to_float32,
+)
+from lunula.tryon.rendering.lighting import SceneLight
+
+MAP_SIZE = 224
+ROUGH_BLUR_SIGMA = 0.085 * MAP_SIZE / 2
+ROOM_SEED = 11
+
+
+@dataclass(frozen=True, eq=False)
+class Environment:
+    """Reflected radiance relative to the irradiance, indexed by the normal's x and y."""
+
+    sharp_map: FloatArray
+    rough_map: FloatArray
+
+
+def build_environment(light: SceneLight) -> Environment:
+    coordinates = to_float32(np.linspace(-1, 1, MAP_SIZE))
+    normal_x, normal_y = coordinates[None, :], coordinates[:, None]
+    half_vector = light.direction + np.array([0, 0, 1])
+    key_normal = half_vector[:2] / np.linalg.norm(half_vector)
+
+    # `across` is positive on the key light's side of the hand.
+    lateral = np.array([-light.hand_axis[1], light.hand_axis[0]])
+    lateral *= np.sign(lateral @ key_normal)
+    across = to_float32(normal_x * lateral[0] + normal_y * lateral[1])
+    along = to_float32(normal_x * light.hand_axis[0] + normal_y * light.hand_axis[1])
+    key_across, key_along = float(lateral @ key_normal), float(light.hand_axis @ key_normal)
+
+    sharp_map = (
+        _draw_window(across - key_across, along - key_along)
+        + _draw_fill_light(across, along)
+        + _draw_room(across, along)
+    )
+    return Environment(sharp_map, blur_field(sharp_map, ROUGH_BLUR_SIGMA))
+
+
+def sample_map(radiance_map: FloatArray, normal: FloatArray) -> FloatArray:
+    columns, rows = (normal[:2] + 1) * ((MAP_SIZE - 1) / 2)
+    return to_float32(
+        cv2.remap(radiance_map, columns, rows, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)
+    )
+
+
+def _draw_panel(
+    across: FloatArray, along: FloatArray, half_size: tuple[float, float], softness: float
+) -> FloatArray:
+    distance = np.maximum(np.abs(across) - half_size[0], np.abs(along) - half_size[1])
+    return smoothstep(softness, -softness, distance)
+
+
+def _draw_window(across: FloatArray, along: FloatArray) -> FloatArray:
+    """Return a window with a mullion, brighter at the sky end, and its glow on the wall."""
+    pane = _draw_panel(across, along, (0.075, 0.15), 0.016)
+    mullion = 1 - 0.7 * evaluate_gaussian(across - 0.018, 0.008)
+    sky = 0.22 + 1.0 * smoothstep(0.17, -0.08, along)
+    glow = evaluate_gaussian(across, 0.13) * evaluate_gaussian(along, 0.26)
+    return to_float32(pane * mullion * sky + 0.035 * glow)
+
+
+def _draw_fill_light(across: FloatArray, along: FloatArray) -> FloatArray:
+    wall = _draw_panel(across + 0.47, along - 0.02, (0.06, 0.24), 0.035)
+    lamp = _draw_panel(across + 0.2, along + 0.36, (0.05, 0.03), 0.025)
+    return to_float32(0.075 * wall + 0.3 * lamp)
+
+
+def _draw_room(across: FloatArray, along: FloatArray) -> FloatArray:
+    """Return faint furniture-like patches, darker where the photographer blocks the room."""
+    noise = generate_noise(np.random.default_rng(ROOM_SEED), across.shape, (20, 14))
+    photographer = smoothstep(0.16, 0.3, np.hypot(across + 0.05, 0.6 * along))
+    return to_float32(0.003 + photographer * (0.004 + 0.018 * smoothstep(0.0, 0.6, noise)))

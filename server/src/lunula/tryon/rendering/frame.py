@@ -1,0 +1,92 @@
+"""Coordinate systems aligned with a nail."""
+
+import math
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from lunula.tryon.nail import RgbImage
+from lunula.tryon.rendering.arrays import FloatArray, to_float32, to_planar
+from lunula.tryon.rendering.region import Region
+
+
+@dataclass(frozen=True, eq=False)
+class NailFrame:
+    """Local coordinates in image pixels: x across the nail, y from the cuticle to the tip."""
+
+    origin: FloatArray
+    axis: FloatArray
+
+    @property
+    def basis(self) -> FloatArray:
+        """The matrix whose rows are the local x and y directions in the image."""
+        return np.array([[-self.axis[1], self.axis[0]], self.axis])
+
+    def to_local(self, points: FloatArray) -> FloatArray:
+        return (points - self.origin) @ self.basis.T
+
+    def to_image(self, points: FloatArray) -> FloatArray:
+        return points @ self.basis + self.origin
+
+
+@dataclass(frozen=True, eq=False)
+class NailGrid:
+    """A raster in a `NailFrame`. Row 0 is at the cuticle end."""
+
+    frame: NailFrame
+    x: FloatArray
+    """Local x of each column, shape (1, column_count)."""
+    y: FloatArray
+    """Local y of each row, shape (row_count, 1)."""
+    step: float
+    """Image pixels per grid cell."""
+
+    @classmethod
+    def cover_ranges(
+        cls,
+        frame: NailFrame,
+        x_range: tuple[float, float],
+        y_range: tuple[float, float],
+        step: float,
+    ) -> "NailGrid":
+        x, y = (
+            to_float32(start + step * np.arange(math.ceil((end - start) / step) + 1))
+            for start, end in (x_range, y_range)
+        )
+        return cls(frame, x[None, :], y[:, None], step)
+
+    @property
+    def shape(self) -> tuple[int, int]:
+        return self.y.size, self.x.size
+
+    def sample_image(self, image: RgbImage) -> FloatArray:
+        """Return the photo's sRGB values on this grid."""
+        samples = cv2.warpAffine(
+            image,
+            self._get_image_transform(),
+            self.shape[::-1],
+            flags=cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP,
+            borderMode=cv2.BORDER_REPLICATE,
+        )
+        return to_planar(samples)
+
+    def project_planes(self, planes: FloatArray, region: Region) -> FloatArray:
+        """Resample `planes` from this grid to the pixels of `region`."""
+        transform = self._get_image_transform()
+        transform[:, 2] -= (region.left, region.top)
+        size = (region.width, region.height)
+        return to_float32(
+            [
+                cv2.warpAffine(plane, transform, size, borderMode=cv2.BORDER_REPLICATE)
+                for plane in planes
+            ]
+        )
+
+    def rasterize_polygon(self, local_polygon: FloatArray) -> FloatArray:
+        cells = (local_polygon - (self.x[0, 0], self.y[0, 0])) / self.step
+        return Region(0, 0, self.x.size, self.y.size).rasterize_polygon(cells)
+
+    def _get_image_transform(self) -> FloatArray:
+        first_cell = self.frame.to_image(np.array([self.x[0, 0], self.y[0, 0]]))
+        return np.column_stack([self.frame.basis.T * self.step, first_cell])

@@ -1,0 +1,20 @@
+"""Pearl chrome powder: a continuous sheen whose hue shifts across the curve."""
+
+import numpy as np
+
+from lunula.tryon.rendering.arrays import evaluate_gaussian, lerp
+from lunula.tryon.rendering.coat import Coat, Palette
+from lunula.tryon.rendering.color import create_color, get_luminance, normalize_brightness
+from lunula.tryon.rendering.surface import NailSurface
+
+INTERFERENCE_PHASES = create_color(0.0, 2.3, 4.0)
+
+
+def create_coat(surface: NailSurface, palette: Palette) -> Coat:
+    lateral_x, lateral_y = surface.grid.frame.basis[0].tolist()
+    tilt = surface.normal[0] * lateral_x + surface.normal[1] * lateral_y
+    interference = 1 + 0.2 * np.cos(6.5 * tilt + 1.2 * surface.along + INTERFERENCE_PHASES)
+    pearl = lerp(normalize_brightness(palette.polish), 1.0, 0.42) * interference
+    pearl *= 0.55 + 0.45 * get_luminance(palette.polish) ** 0.5
+    bands = evaluate_gaussian(np.abs(tilt) - 0.36, 0.13)
+    return Coat(albedo=0.64 * palette.polish + 0.3 * pearl * bands + 0.03 * pearl, metallic=1.7 * pearl)

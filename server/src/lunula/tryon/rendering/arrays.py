@@ -11,6 +11,8 @@ import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
 FloatArray = NDArray[np.floating[Any]]
+Shape = tuple[int, ...]
+"""(height, width)"""
 
 MAX_DIRECT_BLUR_SIGMA = 4.0
 
@@ -57,12 +59,14 @@ def blur_planes(planes: FloatArray, sigma: float) -> FloatArray:
     return np.stack([blur_field(plane, sigma) for plane in planes])
 
 
-def resize_planes(planes: FloatArray, height: int, width: int) -> FloatArray:
-    is_reduction = width < planes.shape[2]
-    interpolation = cv2.INTER_AREA if is_reduction else cv2.INTER_LINEAR
-    return to_float32(
-        [cv2.resize(plane, (width, height), interpolation=interpolation) for plane in planes]
-    )
+def resize_field(field: NDArray[Any], shape: Shape) -> FloatArray:
+    height, width = shape
+    interpolation = cv2.INTER_AREA if width < field.shape[1] else cv2.INTER_LINEAR
+    return to_float32(cv2.resize(field, (width, height), interpolation=interpolation))
+
+
+def resize_planes(planes: FloatArray, shape: Shape) -> FloatArray:
+    return np.stack([resize_field(plane, shape) for plane in planes])
 
 
 def compute_gradient(field: FloatArray) -> tuple[FloatArray, FloatArray]:
@@ -74,7 +78,7 @@ def compute_gradient(field: FloatArray) -> tuple[FloatArray, FloatArray]:
 
 
 def generate_noise(
-    generator: np.random.Generator, shape: tuple[int, ...], cell_size: tuple[float, float]
+    generator: np.random.Generator, shape: Shape, cell_size: tuple[float, float]
 ) -> FloatArray:
     """Return smooth noise of about unit variance; `cell_size` is (height, width) in pixels."""
     height, width = shape

@@ -3,10 +3,9 @@
 from collections.abc import Sequence
 
 import cv2
-import numpy as np
 
 from lunula.tryon.nail import RgbImage
-from lunula.tryon.rendering.arrays import FloatArray, blur_field, blur_planes, lerp, to_float32
+from lunula.tryon.rendering.arrays import FloatArray, blur_field, blur_planes, to_float32
 from lunula.tryon.rendering.camera import CameraResponse, generate_grain
 from lunula.tryon.rendering.color import encode_srgb
 from lunula.tryon.rendering.frame import NailGrid
@@ -45,4 +44,4 @@ def composite_nail(
     encoded = blur_planes(encode_srgb(radiance), max(0.9 * camera.blur_sigma / grid.step, 0.3))
     color = grid.project_planes(encoded, region) + generate_grain(region, camera)
     alpha = blur_field(region.rasterize_polygon(outline), camera.blur_sigma)
-    region.write_pixels(image, lerp(region.read_pixels(image), np.clip(color, 0, 255), alpha))
+    region.blend_pixels(image, color, alpha)

@@ -12,13 +12,12 @@ from lunula.tryon.rendering.arrays import (
     blur_planes,
     clamp,
     lerp,
-    smoothstep,
-    to_float32,
 )
 from lunula.tryon.rendering.color import compute_luminance, compute_median_color, decode_srgb
 from lunula.tryon.rendering.fitting import FittedNail
 from lunula.tryon.rendering.frame import NailGrid
 from lunula.tryon.rendering.polygons import measure_sides
+from lunula.tryon.rendering.skin import SkinClassifier
 
 CELLS_PER_WIDTH = 24
 TYPICAL_BED_ASPECT = 1.35
@@ -41,6 +40,7 @@ class Finger:
     skin_color: FloatArray
     nail_color: FloatArray
     background_color: FloatArray
+    classifier: SkinClassifier
     shading_slope: float
     """Change of log luminance across the finger, per nail width."""
 
@@ -79,13 +79,9 @@ def _measure_finger(
         compute_median_color(patch[:, area]) for area in (skin_area, nail_area, background_area)
     )
 
-    skin_distance = _compute_color_distance(patch, skin)
-    skin_weight = smoothstep(
-        0.62,
-        0.38,
-        skin_distance / (skin_distance + _compute_color_distance(patch, background) + 1e-3),
-    )
-    reliability = smoothstep(10, 24, _compute_color_distance(background, skin)).item()
+    classifier = SkinClassifier(skin, background)
+    reliability = classifier.reliability
+    skin_weight = classifier.classify_pixels(patch)
     left_fold, right_fold = _trace_folds(grid, skin_weight, nail, full_width)
 
     bed_rows = (y[:, 0] > 0) & (y[:, 0] < 0.7 * visible_bed + 1 / CELLS_PER_WIDTH)
@@ -100,15 +96,9 @@ def _measure_finger(
         skin_color=decode_srgb(skin),
         nail_color=decode_srgb(nail_color),
         background_color=decode_srgb(background),
+        classifier=classifier,
         shading_slope=_measure_shading_slope(patch, x, y, fold_asymmetry),
     )
-
-
-def _compute_color_distance(colors: FloatArray, reference: FloatArray) -> FloatArray:
-    """Return an sRGB distance that discounts brightness, which shading changes most."""
-    red, green, blue = colors - reference
-    brightness = (red + green + blue) / 3
-    return to_float32(np.sqrt((red - green) ** 2 + (green - blue) ** 2 + (0.3 * brightness) ** 2))
 
 
 def _trace_folds(

@@ -7,7 +7,7 @@ import cv2
 import numpy as np
 
 from lunula.tryon.nail import RgbImage
-from lunula.tryon.rendering.arrays import FloatArray, to_float32, to_planar
+from lunula.tryon.rendering.arrays import FloatArray, Shape, to_float32, to_planar
 from lunula.tryon.rendering.region import Region
 
 
@@ -28,6 +28,14 @@ class NailFrame:
 
     def to_image(self, points: FloatArray) -> FloatArray:
         return points @ self.basis + self.origin
+
+    def compute_local_fields(self, region: Region, shape: Shape) -> tuple[FloatArray, FloatArray]:
+        """Return the local x and y of each cell of a raster of `shape` over `region`."""
+        (left, top), (right, bottom) = region.corners - self.origin
+        columns = np.linspace(left, right, shape[1])[None, :]
+        rows = np.linspace(top, bottom, shape[0])[:, None]
+        x, y = (to_float32(columns * unit[0] + rows * unit[1]) for unit in self.basis)
+        return x, y
 
 
 @dataclass(frozen=True, eq=False)

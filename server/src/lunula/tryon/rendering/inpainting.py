@@ -3,21 +3,70 @@
 import cv2
 import numpy as np
 
-from lunula.tryon.rendering.arrays import FloatArray, to_float32, to_planar
+from lunula.tryon.nail import RgbImage
+from lunula.tryon.rendering.arrays import (
+    FloatArray,
+    blur_field,
+    resize_planes,
+    to_float32,
+    to_planar,
+)
+from lunula.tryon.rendering.region import Region
+
+MATCH_CELLS_PER_RADIUS = 20
+INTERIOR_MATCH_WEIGHT = 0.5
 
 
 def interpolate_hole(planes: FloatArray, known: FloatArray) -> FloatArray:
     """Extend `planes` smoothly from where `known` is 1 to where it is 0 (pull-push)."""
-    levels = [to_float32(cv2.merge([*(planes * known), known]))]
+    # The floor turns an image without known pixels into its mean instead of a division by 0.
+    weight = known + 1e-6
+    levels = [to_float32(cv2.merge([*(planes * weight), weight]))]
     while min(levels[-1].shape[:2]) > 2:
         levels.append(to_float32(cv2.pyrDown(levels[-1])))
     coarsest = levels.pop()
-    filled = coarsest / np.maximum(coarsest[..., 3:], 1e-6)
+    filled = coarsest / coarsest[..., -1:]
     for level in reversed(levels):
         height, width = level.shape[:2]
-        # The gain makes a cell that is half known ignore the coarser level.
-        gain = 1 / np.maximum(level[..., 3:], 0.5)
-        weighted = level * gain
+        # A cell that is at least half known ignores the coarser level.
+        weighted = level / np.maximum(level[..., -1:], 0.5)
         coarser = to_float32(cv2.pyrUp(filled, dstsize=(width, height)))
-        filled = weighted + coarser * (1 - weighted[..., 3:])
-    return to_planar(filled[..., :3])
+        filled = weighted + coarser * (1 - weighted[..., -1:])
+    return to_planar(filled[..., :-1])
+
+
+def find_source_region(
+    image: RgbImage,
+    forbidden: RgbImage,
+    target: Region,
+    estimate: FloatArray,
+    hole: FloatArray,
+    search_radius: float,
+) -> Region | None:
+    """Return the nearby region that best resembles `estimate` in and around `hole`.
+
+    `estimate` and `hole` cover `target` at any resolution. None means that every candidate has a
+    nonzero pixel of `forbidden` under the hole.
+    """
+    search = Region.enclose_points(target.corners, search_radius, image)
+    scale = min(MATCH_CELLS_PER_RADIUS / search_radius, 1)
+    search_shape, target_shape = search.scale_shape(scale), target.scale_shape(scale)
+    candidates = cv2.resize(image[search.slices], search_shape[::-1], interpolation=cv2.INTER_AREA)
+    obstacles = cv2.resize(
+        forbidden[search.slices], search_shape[::-1], interpolation=cv2.INTER_AREA
+    )
+    template = resize_planes(np.concatenate([estimate, hole[None]]), target_shape)
+    vicinity = np.minimum(4 * blur_field(template[3], 1.5), 1)
+    weight = vicinity * (1 - (1 - INTERIOR_MATCH_WEIGHT) * template[3])
+
+    errors = cv2.matchTemplate(
+        to_float32(candidates), cv2.merge(list(template[:3])), cv2.TM_SQDIFF, mask=weight
+    )
+    overlaps = cv2.matchTemplate(to_float32(obstacles > 0), vicinity, cv2.TM_CCORR)
+    is_allowed = overlaps < 0.5
+    if not is_allowed.any():
+        return None
+    row, column = np.unravel_index(np.where(is_allowed, errors, np.inf).argmin(), errors.shape)
+    left = search.left + min(round(int(column) / scale), search.width - target.width)
+    top = search.top + min(round(int(row) / scale), search.height - target.height)
+    return Region(left, top, target.width, target.height)

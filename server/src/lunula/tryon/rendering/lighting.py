@@ -19,6 +19,7 @@ from lunula.tryon.rendering.finger import Finger
 
 THUMBNAIL_SIDE = 64
 LIGHT_SKIN_ALBEDO = 0.36
+MAX_SKIN_ALBEDO = 0.42
 UNKNOWN_SKIN_ALBEDO = 0.17
 SCENE_WHITE_ALBEDO = 0.62
 MIN_EXPOSURE = 0.06
@@ -76,7 +77,7 @@ def _estimate_exposure(
     hand_exposure = skin_luminance / albedo
     scene_exposure = min(get_luminance(scene_white) / SCENE_WHITE_ALBEDO, 1)
     exposure = min(hand_exposure**0.7 * scene_exposure**0.3, scene_exposure)
-    return clamp(max(exposure, skin_luminance / 0.5), MIN_EXPOSURE, 1)
+    return clamp(max(exposure, skin_luminance / MAX_SKIN_ALBEDO), MIN_EXPOSURE, 1)
 
 
 def _estimate_tint(skin_color: FloatArray, scene_white: FloatArray) -> FloatArray:
@@ -89,8 +90,11 @@ def _estimate_tint(skin_color: FloatArray, scene_white: FloatArray) -> FloatArra
         for color in (skin_color, scene_white)
     )
     skin_excess = skin_warmth - 0.75
-    warmth = float(np.median([0, skin_excess, 0.6 * white_warmth + 0.12 * skin_excess]))
-    tint = np.exp(create_color(0.35, 0, -0.65) * clamp(warmth, -0.4, 0.6))
+    # In a photo without a pale surface, the brightest pixels are skin and say nothing new.
+    independence = smoothstep(1.5, 2.6, get_luminance(scene_white) / get_luminance(skin_color))
+    white_cast = lerp(0.15 * white_warmth, 0.5 * white_warmth, independence).item()
+    warmth = float(np.median([0, skin_excess, white_cast + 0.08 * skin_excess]))
+    tint = np.exp(create_color(0.35, 0, -0.65) * clamp(warmth, -0.3, 0.4))
     return to_float32(tint / max(get_luminance(tint), 0.96 * tint.max()))
 
 

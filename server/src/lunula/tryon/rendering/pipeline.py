@@ -17,7 +17,7 @@ from lunula.tryon.rendering.finger import measure_fingers
 from lunula.tryon.rendering.fitting import fit_nail
 from lunula.tryon.rendering.lighting import estimate_light
 from lunula.tryon.rendering.region import Region
-from lunula.tryon.rendering.removal import remove_old_nail
+from lunula.tryon.rendering.removal import remove_old_nails
 from lunula.tryon.rendering.shading import shade_nail
 from lunula.tryon.rendering.shadows import draw_shadows
 from lunula.tryon.rendering.silhouette import build_silhouettes
@@ -48,8 +48,7 @@ def render_design(
     palette = Palette(parse_hex_color(options.color_hex), estimate_nail_bed(light))
     silhouettes = sort_back_to_front(build_silhouettes(fingers, options))
 
-    for silhouette in silhouettes:
-        remove_old_nail(output, silhouette)
+    remove_old_nails(output, silhouettes)
     for index, silhouette in enumerate(silhouettes):
         finger = silhouette.finger
         surface = build_surface(silhouette, seed=index)

@@ -7,7 +7,6 @@ from lunula.tryon.rendering.arrays import FloatArray, to_float32
 
 
 def compute_convex_hull(points: FloatArray) -> FloatArray:
-    """Return the hull, counter-clockwise in a coordinate system whose y points up."""
     return np.asarray(cv2.convexHull(to_float32(points)), np.float64).reshape(-1, 2)
 
 
@@ -26,15 +25,16 @@ def smooth_polygon(polygon: FloatArray, harmonic_count: float) -> FloatArray:
     return np.fft.irfft(spectrum * gain[:, None], len(polygon), axis=0)
 
 
-def compute_normals(hull: FloatArray) -> FloatArray:
-    """Return outward unit normals of a polygon oriented as by `compute_convex_hull`."""
-    tangents = np.roll(hull, -1, axis=0) - np.roll(hull, 1, axis=0)
-    normals = np.column_stack([tangents[:, 1], -tangents[:, 0]])
+def compute_normals(polygon: FloatArray) -> FloatArray:
+    """Return outward unit normals."""
+    tangents = np.roll(polygon, -1, axis=0) - np.roll(polygon, 1, axis=0)
+    orientation = np.sign(cv2.contourArea(to_float32(polygon), oriented=True))
+    normals = orientation * np.column_stack([tangents[:, 1], -tangents[:, 0]])
     return np.asarray(normals / (np.hypot(*normals.T)[:, None] + 1e-9))
 
 
-def offset_polygon(hull: FloatArray, distance: float) -> FloatArray:
-    return hull + compute_normals(hull) * distance
+def offset_polygon(polygon: FloatArray, distance: float) -> FloatArray:
+    return polygon + compute_normals(polygon) * distance
 
 
 def measure_sides(hull: FloatArray, y: FloatArray) -> tuple[FloatArray, FloatArray]:

@@ -6,11 +6,12 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from lunula.tryon.nail import SUBPIXEL_BITS, RgbImage
-from lunula.tryon.rendering.arrays import FloatArray, to_float32, to_planar
+from lunula.tryon.nail import RgbImage
+from lunula.tryon.rendering.arrays import FloatArray, Shape, resize_field, to_float32, to_planar
 
-MAX_SUPERSAMPLING = 8
-MAX_SUPERSAMPLED_PIXELS = 600_000
+SUBPIXEL_BITS = 4
+MAX_SUPERSAMPLING = 6
+MAX_SUPERSAMPLED_PIXELS = 250_000
 
 
 @dataclass(frozen=True)
@@ -37,19 +38,38 @@ class Region:
     def slices(self) -> tuple[slice, slice]:
         return slice(self.top, self.top + self.height), slice(self.left, self.left + self.width)
 
-    def read_pixels(self, image: RgbImage) -> FloatArray:
-        return to_planar(image[self.slices])
+    @property
+    def shape(self) -> Shape:
+        return self.height, self.width
 
-    def write_pixels(self, image: RgbImage, planes: FloatArray) -> None:
-        image[self.slices] = cv2.merge(list(np.clip(planes + 0.5, 0, 255).astype(np.uint8)))
+    @property
+    def corners(self) -> FloatArray:
+        """The top left and the bottom right pixel."""
+        right, bottom = self.left + self.width - 1, self.top + self.height - 1
+        return to_float32([[self.left, self.top], [right, bottom]])
 
-    def rasterize_polygon(self, polygon: FloatArray) -> FloatArray:
-        """Return the share of each pixel that `polygon`, in image coordinates, covers."""
-        affordable_factor = math.isqrt(MAX_SUPERSAMPLED_PIXELS // (self.width * self.height))
+    def scale_shape(self, scale: float) -> Shape:
+        return max(round(self.height * scale), 1), max(round(self.width * scale), 1)
+
+    def read_pixels(self, image: RgbImage, shape: Shape | None = None) -> FloatArray:
+        """Return planar sRGB values, resampled to `shape` if it is given."""
+        crop = image[self.slices]
+        return to_planar(crop if shape is None else resize_field(crop, shape))
+
+    def blend_pixels(self, image: RgbImage, planes: FloatArray, alpha: FloatArray) -> None:
+        """Blend `planes` into `image`, in place; `alpha` may have any resolution."""
+        color = cv2.merge([cv2.convertScaleAbs(np.maximum(plane, 0)) for plane in planes])
+        alpha = resize_field(alpha, self.shape)
+        image[self.slices] = cv2.blendLinear(color, image[self.slices], alpha, 1 - alpha)
+
+    def rasterize_polygon(self, polygon: FloatArray, shape: Shape | None = None) -> FloatArray:
+        """Return the share of each cell that `polygon`, in image coordinates, covers."""
+        height, width = shape or self.shape
+        affordable_factor = math.isqrt(MAX_SUPERSAMPLED_PIXELS // (width * height))
         factor = min(max(affordable_factor, 2), MAX_SUPERSAMPLING)
-        samples = np.zeros((self.height * factor, self.width * factor), np.uint8)
-        points = (polygon - (self.left, self.top) + 0.5) * factor - 0.5
+        samples = np.zeros((height * factor, width * factor), np.uint8)
+        scale = (factor * width / self.width, factor * height / self.height)
+        points = (polygon - (self.left, self.top) + 0.5) * scale - 0.5
         fixed_points = np.round(points * (1 << SUBPIXEL_BITS)).astype(np.int32)
         cv2.fillPoly(samples, [fixed_points], (255,), shift=SUBPIXEL_BITS)
-        coverage = cv2.resize(samples, (self.width, self.height), interpolation=cv2.INTER_AREA)
-        return to_float32(coverage) / 255
+        return resize_field(samples, (height, width)) / 255

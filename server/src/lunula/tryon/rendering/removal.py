@@ -1,37 +1,109 @@
-"""Removes the parts of the old nail that the new one will not cover."""
+"""Removes the old nail: a fringe of old polish, and any tip that the design will not cover."""
 
+from collections.abc import Sequence
+
+import cv2
 import numpy as np
 
 from lunula.tryon.nail import RgbImage
-from lunula.tryon.rendering.arrays import FloatArray, blur_field, lerp, resize_planes, smoothstep
-from lunula.tryon.rendering.inpainting import interpolate_hole
+from lunula.tryon.rendering.arrays import (
+    FloatArray,
+    blur_field,
+    lerp,
+    resize_field,
+    resize_planes,
+    smoothstep,
+    to_float32,
+)
+from lunula.tryon.rendering.color import encode_srgb
+from lunula.tryon.rendering.finger import Finger
+from lunula.tryon.rendering.inpainting import find_source_region, interpolate_hole
 from lunula.tryon.rendering.polygons import compute_convex_hull, offset_polygon, resample_polygon
 from lunula.tryon.rendering.region import Region
 from lunula.tryon.rendering.silhouette import Silhouette
+from lunula.tryon.rendering.skin import compute_color_distance
 
-MAX_WORKING_WIDTH = 56
+MAX_CELLS_PER_WIDTH = 48
+BARE_MARGIN = 0.04
+POLISH_MARGIN = 0.085
+"""Margins of the hole in nail widths. Polish is often smudged and tints the skin around it."""
+MIN_CLONED_AREA = 0.06
+"""In square nail widths. A smaller patch of background passes without texture."""
+SEARCH_RADIUS = 1.7
 
 
-def remove_old_nail(image: RgbImage, silhouette: Silhouette) -> None:
-    """Replace the old nail in `image`, in place, by the skin and background around it."""
+def remove_old_nails(image: RgbImage, silhouettes: Sequence[Silhouette]) -> None:
+    """Replace the old nails in `image`, in place, by the skin and background around them."""
+    hole_outlines = [_compute_hole_outline(silhouette.finger) for silhouette in silhouettes]
+    all_holes = np.zeros(image.shape[:2], np.uint8)
+    for outline in hole_outlines:
+        cv2.fillPoly(all_holes, [np.round(outline).astype(np.int32)], (255,))
+    for silhouette, outline in zip(silhouettes, hole_outlines, strict=True):
+        _remove_old_nail(image, silhouette, outline, all_holes)
+
+
+def _compute_hole_outline(finger: Finger) -> FloatArray:
+    contrast = compute_color_distance(encode_srgb(finger.nail_color), finger.classifier.skin)
+    margin = lerp(BARE_MARGIN, POLISH_MARGIN, smoothstep(25, 50, contrast)).item()
+    hull = resample_polygon(compute_convex_hull(finger.nail.detected_outline), 96)
+    return offset_polygon(hull, margin * finger.full_width + 1.2)
+
+
+def _remove_old_nail(
+    image: RgbImage, silhouette: Silhouette, hole_outline: FloatArray, all_holes: RgbImage
+) -> None:
     finger = silhouette.finger
-    nail = finger.nail
-    margin = 0.045 * finger.full_width + 1.2
-    hull = resample_polygon(compute_convex_hull(nail.detected_outline), 96)
-    hole_outline = offset_polygon(hull, margin)
-    region = Region.enclose_points(hole_outline, 0.15 * finger.full_width + 3, image)
-    pixels = region.read_pixels(image)
-    hole = region.rasterize_polygon(hole_outline)
-    fill = _compute_fill(pixels, hole, min(MAX_WORKING_WIDTH / finger.full_width, 1))
-    core = region.rasterize_polygon(offset_polygon(hull, 0.3 * margin))
-    difference = np.abs(pixels - fill).max(axis=0)
-    weight = np.maximum(core, hole * smoothstep(14, 40, difference))
-    region.write_pixels(image, lerp(pixels, fill, blur_field(weight, 0.6)))
+    width = finger.full_width
+    region = Region.enclose_points(hole_outline, 0.16 * width + 3, image)
+    scale = min(MAX_CELLS_PER_WIDTH / width, 1)
+    shape = region.scale_shape(scale)
+    pixels = region.read_pixels(image, shape)
+    known = smoothstep(40, 0, resize_field(all_holes[region.slices], shape))
+    hole = region.rasterize_polygon(hole_outline, shape)
+    x, y = finger.nail.frame.compute_local_fields(region, shape)
+
+    skin = _extend_fingertip(pixels, known, finger, x, y)
+    skin_fill = interpolate_hole(pixels, known * skin**2)
+    background_fill = interpolate_hole(pixels, known * (1 - skin) ** 2)
+    fill = lerp(background_fill, skin_fill, skin)
+
+    # Along the bed, the photo's own cuticle stays wherever it shows no trace of the old nail.
+    residue = smoothstep(12, 36, np.abs(pixels - fill).max(axis=0))
+    old_nail = region.rasterize_polygon(finger.nail.detected_outline, shape)
+    distal = smoothstep(0.55, 0.8, y / finger.bed_length)
+    weight = np.maximum(old_nail, hole * np.maximum(residue, distal))
+
+    exposed = hole * (1 - skin) * (1 - region.rasterize_polygon(silhouette.image_outline, shape))
+    source = None
+    if exposed.sum() > MIN_CLONED_AREA * (width * scale) ** 2:
+        source = find_source_region(image, all_holes, region, fill, exposed, SEARCH_RADIUS * width)
+    if source is None:
+        replacement = resize_planes(fill, region.shape)
+    else:
+        texture_weight = np.minimum(3 * blur_field(exposed, 1.0), 1) * (1 - skin)
+        replacement = _add_texture(image, source, fill, texture_weight, known * (1 - skin) ** 2)
+    region.blend_pixels(image, replacement, blur_field(weight, 0.6))
 
 
-def _compute_fill(pixels: FloatArray, hole: FloatArray, scale: float) -> FloatArray:
-    height, width = hole.shape
-    reduced_size = max(round(height * scale), 1), max(round(width * scale), 1)
-    reduced = resize_planes(np.concatenate([pixels, hole[None]]), *reduced_size)
-    fill = interpolate_hole(reduced[:3], smoothstep(0.1, 0.0, reduced[3]))
-    return resize_planes(fill, height, width)
+def _extend_fingertip(
+    pixels: FloatArray, known: FloatArray, finger: Finger, x: FloatArray, y: FloatArray
+) -> FloatArray:
+    """Return a skin mask whose contour continues through the hole to a rounded fingertip."""
+    width = finger.full_width
+    tip_offset = np.maximum(y - finger.bed_length + 0.7 * width, 0)
+    radius = np.hypot(x / (0.68 * width), tip_offset / (0.7 * width))
+    typical = smoothstep(1.2, 0.8, radius)
+    reliability = finger.classifier.reliability
+    observed = lerp(typical, finger.classifier.classify_pixels(pixels), reliability)
+    correction = interpolate_hole((observed - typical)[None], known)[0]
+    softness = 0.45 - 0.3 * reliability
+    return smoothstep(0.5 - softness, 0.5 + softness, typical + correction)
+
+
+def _add_texture(
+    image: RgbImage, source: Region, fill: FloatArray, weight: FloatArray, known: FloatArray
+) -> FloatArray:
+    """Add to `fill` the detail that interpolating the same hole in `source` would lose."""
+    source_fill = interpolate_hole(source.read_pixels(image, weight.shape), known)
+    smooth_part = resize_planes(fill - weight * source_fill, source.shape)
+    return to_float32(smooth_part + resize_field(weight, source.shape) * source.read_pixels(image))

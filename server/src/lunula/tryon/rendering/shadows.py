@@ -1,5 +1,6 @@
 """The shadows that the new nail casts on the skin and on the background."""
 
+import cv2
 import numpy as np
 
 from lunula.tryon.nail import RgbImage
@@ -41,4 +42,6 @@ def draw_shadows(image: RgbImage, silhouette: Silhouette, light: SceneLight) -> 
 
     region = Region.enclose_points(frame.to_image(points), margin, image)
     factor = grid.project_planes(np.minimum(1 + MIN_ABSORPTION - absorption, 1), region)
-    region.write_pixels(image, region.read_pixels(image) * factor)
+    image[region.slices] = cv2.multiply(
+        image[region.slices], cv2.merge(list(factor)), dtype=cv2.CV_8U
+    )

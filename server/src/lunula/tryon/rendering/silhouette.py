@@ -19,7 +19,7 @@ from lunula.tryon.rendering.polygons import (
 ROW_COUNT = 160
 OUTLINE_POINT_COUNT = 256
 OUTLINE_HARMONIC_COUNT = 36
-OVERLAP_SHARE = 0.015
+OVERLAP_SHARE = 0.012
 """Growth of the outline as a share of its width, which hides the detector's error."""
 
 FREE_EDGE_SHARES = {

@@ -1,0 +1,30 @@
+"""Decides which segmented candidates are nails, using the whole photo's evidence."""
+
+import cv2
+
+from lunula.tryon.nail import DetectedNail
+
+MIN_BEST_CONFIDENCE = 0.7
+"""A photo needs one nail this certain; weaker candidates only count beside such a nail."""
+MIN_CONFIDENCE = 0.45
+MAX_OVERLAP_RATIO = 0.4
+
+
+def select_nails(candidates: list[DetectedNail]) -> list[DetectedNail]:
+    """Return the accepted candidates in order of descending confidence."""
+    ranked = sorted(candidates, key=lambda nail: -nail.confidence)
+    if not ranked or ranked[0].confidence < MIN_BEST_CONFIDENCE:
+        return []
+    nails: list[DetectedNail] = []
+    for candidate in ranked:
+        is_duplicate = any(get_overlap_ratio(candidate, nail) > MAX_OVERLAP_RATIO for nail in nails)
+        if candidate.confidence >= MIN_CONFIDENCE and not is_duplicate:
+            nails.append(candidate)
+    return nails
+
+
+def get_overlap_ratio(first: DetectedNail, second: DetectedNail) -> float:
+    """Return the share of the smaller convex hull that lies inside the other."""
+    hulls = [cv2.convexHull(nail.outline) for nail in (first, second)]
+    intersection_area, _ = cv2.intersectConvexConvex(hulls[0], hulls[1])
+    return intersection_area / min(cv2.contourArea(hull) for hull in hulls)

@@ -16,7 +16,7 @@ PROBE_SIGMA = 2.0
 GRADIENT_OPERATOR_VARIANCE = 0.55
 MIN_BLUR_SIGMA = 0.45
 MAX_BLUR_SIGMA = 3.0
-MAX_GRAIN_SIGMA = 4.0
+MAX_GRAIN_SIGMA = 2.2
 
 
 @dataclass(frozen=True)
@@ -33,7 +33,7 @@ def measure_camera(image: RgbImage, finger: Finger) -> CameraResponse:
     radius = min(finger.full_width, MAX_PATCH_RADIUS) + 4
     center = nail.frame.to_image(np.array([[side_x, 0.7 * finger.bed_length]]))
     luma = compute_luminance(Region.enclose_points(center, radius, image).read_pixels(image))
-    max_blur_sigma = clamp(0.04 * finger.full_width, MIN_BLUR_SIGMA, MAX_BLUR_SIGMA)
+    max_blur_sigma = clamp(0.03 * finger.full_width, MIN_BLUR_SIGMA, MAX_BLUR_SIGMA)
     return CameraResponse(
         blur_sigma=clamp(_measure_blur(luma), MIN_BLUR_SIGMA, max_blur_sigma),
         grain_sigma=min(_measure_grain(luma), MAX_GRAIN_SIGMA),
@@ -60,4 +60,4 @@ def _measure_blur(luma: FloatArray) -> float:
 def _measure_grain(luma: FloatArray) -> float:
     """Use a low quantile of the fine detail, which edges and skin texture do not reach."""
     residual = np.abs(luma - blur_field(luma, 1.2))
-    return 2.6 * float(np.quantile(residual[::2, ::2], 0.3))
+    return 1.7 * float(np.quantile(residual[::2, ::2], 0.3))

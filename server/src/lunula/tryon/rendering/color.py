@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from lunula.tryon.rendering.arrays import FloatArray, to_float32
+from lunula.tryon.rendering.arrays import FloatArray, smoothstep, to_float32
 
 HIGHLIGHT_KNEE = 0.9
 
@@ -54,3 +54,20 @@ def normalize_brightness(color: FloatArray) -> FloatArray:
     """Scale a single colour so that its largest channel is 1; black becomes white."""
     offset_color = color + 0.002
     return to_float32(offset_color / offset_color.max())
+
+
+def create_pastel(color: FloatArray, saturation: float, brightness: float) -> FloatArray:
+    """Return a tint with the hue of `color`; mixing a deep colour with white would give grey."""
+    return to_float32(normalize_brightness(color) ** saturation * brightness)
+
+
+def spray_pigment(base: FloatArray, pigment: FloatArray, density: FloatArray) -> FloatArray:
+    """Fade from `base` to `pigment` through the pigment's hue, as a thin layer of it does."""
+    hue = create_pastel(pigment, 0.45, 1.0)
+    thin_layer = 1 + (hue - 1) * (2.4 * density * (1 - density) * (1 - pigment.max()))
+    return to_float32(mix_pigments(base, pigment, density) * thin_layer)
+
+
+def get_whiteness(color: FloatArray) -> float:
+    """Return 1 for a colour that would vanish beside white, and 0 for a pastel or deeper one."""
+    return smoothstep(0.45, 0.75, color.min()).item()

@@ -41,7 +41,7 @@ def composite_nail(
     outline = silhouette.image_outline
     region = Region.enclose_points(outline, 3 * camera.blur_sigma + 1, image)
     # The blur is also the low-pass filter for resampling from the grid to the photo.
-    encoded = blur_planes(encode_srgb(radiance), max(0.9 * camera.blur_sigma / grid.step, 0.3))
+    encoded = blur_planes(encode_srgb(radiance), max(0.7 * camera.blur_sigma / grid.step, 0.55))
     color = grid.project_planes(encoded, region) + generate_grain(region, camera)
     alpha = blur_field(region.rasterize_polygon(outline), camera.blur_sigma)
     region.blend_pixels(image, color, alpha)

@@ -41,10 +41,13 @@ def build_environment(light: SceneLight) -> Environment:
     along = to_float32(normal_x * light.hand_axis[0] + normal_y * light.hand_axis[1])
     key_across, key_along = float(lateral @ key_normal), float(light.hand_axis @ key_normal)
 
+    # Features are stretched along the fingers, like the reflections of door frames and curtains.
+    noise = generate_noise(np.random.default_rng(ROOM_SEED), across.shape, (30, 7))
+    patches = sample_map(noise, np.stack([across, along]))
     sharp_map = (
-        _draw_window(across - key_across, along - key_along)
-        + _draw_fill_light(across, along)
-        + _draw_room(across, along)
+        _draw_window(across - key_across, along - key_along, patches)
+        + _draw_fill_light(across, along, patches)
+        + _draw_room(across, along, patches)
     )
     return Environment(sharp_map, blur_field(sharp_map, ROUGH_BLUR_SIGMA))
 
@@ -59,27 +62,29 @@ def sample_map(radiance_map: FloatArray, normal: FloatArray) -> FloatArray:
 def _draw_panel(
     across: FloatArray, along: FloatArray, half_size: tuple[float, float], softness: float
 ) -> FloatArray:
-    distance = np.maximum(np.abs(across) - half_size[0], np.abs(along) - half_size[1])
-    return smoothstep(softness, -softness, distance)
+    """Return a rectangle with rounded corners."""
+    radius = 0.6 * min(half_size)
+    excess_across = np.maximum(np.abs(across) - half_size[0] + radius, 0)
+    excess_along = np.maximum(np.abs(along) - half_size[1] + radius, 0)
+    return smoothstep(radius + softness, radius - softness, np.hypot(excess_across, excess_along))
 
 
-def _draw_window(across: FloatArray, along: FloatArray) -> FloatArray:
+def _draw_window(across: FloatArray, along: FloatArray, patches: FloatArray) -> FloatArray:
     """Return a window with a mullion, brighter at the sky end, and its glow on the wall."""
-    pane = _draw_panel(across, along, (0.075, 0.15), 0.016)
-    mullion = 1 - 0.7 * evaluate_gaussian(across - 0.018, 0.008)
-    sky = 0.22 + 1.0 * smoothstep(0.17, -0.08, along)
-    glow = evaluate_gaussian(across, 0.13) * evaluate_gaussian(along, 0.26)
-    return to_float32(pane * mullion * sky + 0.035 * glow)
+    pane = _draw_panel(across + 0.08 * along, along + 0.01, (0.105, 0.16), 0.008)
+    mullion = 1 - 0.85 * evaluate_gaussian(across - 0.03, 0.011)
+    sky = smoothstep(0.11, -0.03, along + 0.8 * across + 0.04 * patches)
+    glow = evaluate_gaussian(across, 0.13) * evaluate_gaussian(along, 0.24)
+    return to_float32(pane * mullion * (0.13 + 1.05 * sky * sky) + 0.014 * glow)
 
 
-def _draw_fill_light(across: FloatArray, along: FloatArray) -> FloatArray:
-    wall = _draw_panel(across + 0.47, along - 0.02, (0.06, 0.24), 0.035)
-    lamp = _draw_panel(across + 0.2, along + 0.36, (0.05, 0.03), 0.025)
-    return to_float32(0.075 * wall + 0.3 * lamp)
+def _draw_fill_light(across: FloatArray, along: FloatArray, patches: FloatArray) -> FloatArray:
+    wall = _draw_panel(across + 0.42 + 0.015 * patches, along - 0.02, (0.11, 0.22), 0.012)
+    lamp = _draw_panel(across + 0.27, along + 0.3, (0.045, 0.012), 0.014)
+    return to_float32(wall * (0.014 + 0.045 * smoothstep(-0.6, 0.8, patches)) + 0.5 * lamp)
 
 
-def _draw_room(across: FloatArray, along: FloatArray) -> FloatArray:
-    """Return faint furniture-like patches, darker where the photographer blocks the room."""
-    noise = generate_noise(np.random.default_rng(ROOM_SEED), across.shape, (20, 14))
-    photographer = smoothstep(0.16, 0.3, np.hypot(across + 0.05, 0.6 * along))
-    return to_float32(0.003 + photographer * (0.004 + 0.018 * smoothstep(0.0, 0.6, noise)))
+def _draw_room(across: FloatArray, along: FloatArray, patches: FloatArray) -> FloatArray:
+    """Return faint furniture-like patches, except where the photographer blocks the room."""
+    room = smoothstep(0.17, 0.2, np.hypot(across + 0.06, 0.55 * along) + 0.02 * patches)
+    return to_float32(0.001 + room * (0.002 + 0.012 * smoothstep(0.2, 0.6, patches)))

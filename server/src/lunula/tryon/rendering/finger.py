@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
+from numpy.typing import NDArray
 
 from lunula.tryon.nail import RgbImage
 from lunula.tryon.options import PhotoKind
@@ -11,18 +12,22 @@ from lunula.tryon.rendering.arrays import (
     FloatArray,
     blur_planes,
     clamp,
-    lerp,
 )
 from lunula.tryon.rendering.color import compute_luminance, compute_median_color, decode_srgb
+from lunula.tryon.rendering.fingertip import Fingertip, fit_fingertip
 from lunula.tryon.rendering.fitting import FittedNail
 from lunula.tryon.rendering.frame import NailGrid
-from lunula.tryon.rendering.polygons import measure_sides
+from lunula.tryon.rendering.polygons import offset_polygon
 from lunula.tryon.rendering.skin import SkinClassifier
 
 CELLS_PER_WIDTH = 24
-TYPICAL_BED_ASPECT = 1.35
-MIN_BED_ASPECT = 1.15
-MAX_BED_ASPECT = 1.65
+TYPICAL_BED_ASPECT = 1.45
+MIN_BED_ASPECT = 1.22
+MAX_BED_ASPECT = 1.85
+MAX_BARE_TIP = 0.08
+"""The most skin beyond a bitten nail, in nail widths, that counts as nail bed."""
+BORDER_MARGINS = (0.05, 0.24)
+"""The band around the nail, in nail widths, that shows the finger's contour."""
 MAX_ROLL_RADIANS = 1.0
 
 
@@ -33,13 +38,13 @@ class Finger:
     nail: FittedNail
     full_width: float
     """The width that the nail would have if it faced the camera."""
+    fingertip: Fingertip
     bed_length: float
-    """The distance from the cuticle to the fingertip."""
+    """The distance from the cuticle to where the free edge is measured from."""
     roll: float
     """Rotation about the axis in radians; positive turns the nail towards local +x."""
     skin_color: FloatArray
     nail_color: FloatArray
-    background_color: FloatArray
     classifier: SkinClassifier
     shading_slope: float
     """Change of log luminance across the finger, per nail width."""
@@ -80,69 +85,59 @@ def _measure_finger(
     )
 
     classifier = SkinClassifier(skin, background)
-    reliability = classifier.reliability
     skin_weight = classifier.classify_pixels(patch)
-    left_fold, right_fold = _trace_folds(grid, skin_weight, nail, full_width)
+    inner, outer = (
+        grid.rasterize_polygon(offset_polygon(nail.outline, margin * full_width)) > 0.5
+        for margin in BORDER_MARGINS
+    )
+    border = outer & ~inner
+    fingertip = _fit_fingertip(
+        np.stack(np.broadcast_arrays(x, y))[:, border & (y > 0.4 * visible_bed)],
+        skin_weight[border & (y > 0.4 * visible_bed)],
+        classifier.reliability,
+        nail.length / full_width,
+        kind,
+    )
 
-    bed_rows = (y[:, 0] > 0) & (y[:, 0] < 0.7 * visible_bed + 1 / CELLS_PER_WIDTH)
-    fold_asymmetry = reliability * float((left_fold - right_fold)[bed_rows].mean())
-    roll_magnitude = 0.35 + float(np.arccos(nail.width / full_width))
-    fold_end = _find_fold_end(grid, np.maximum(left_fold, right_fold))
+    # A rolled finger shows a wide skin fold on one side of the nail and none on the other.
+    folds = border & (y > 0) & (y < 0.7 * visible_bed)
+    left_fold, right_fold = (
+        skin_weight[folds & side].sum() / max((folds & side).sum(), 1) for side in (x < 0, x > 0)
+    )
+    fold_asymmetry = classifier.reliability * float(left_fold - right_fold)
+    max_roll = min(0.35 + float(np.arccos(nail.width / full_width)), MAX_ROLL_RADIANS)
+    log_luminance = 2.2 * np.log(compute_luminance(patch) + 8)
+    skin_slope = _measure_shading_slope(log_luminance, x + 0.3 * fold_asymmetry, y < -0.15, 0.36)
+    nail_rows = np.abs(y - 0.45 * visible_bed) < 0.25 * visible_bed + 1 / CELLS_PER_WIDTH
+    nail_slope = _measure_shading_slope(log_luminance, x, nail_rows, 0.28 * nail.width / full_width)
     return Finger(
         nail=nail,
         full_width=full_width,
-        bed_length=_estimate_bed_length(nail, full_width, fold_end, reliability, kind),
-        roll=clamp(1.5 * fold_asymmetry, -1, 1) * min(roll_magnitude, MAX_ROLL_RADIANS),
+        fingertip=fingertip,
+        bed_length=min(fingertip.tip_y * full_width, nail.length + MAX_BARE_TIP * full_width),
+        roll=clamp(1.5 * fold_asymmetry, -1, 1) * max_roll,
         skin_color=decode_srgb(skin),
         nail_color=decode_srgb(nail_color),
-        background_color=decode_srgb(background),
         classifier=classifier,
-        shading_slope=_measure_shading_slope(patch, x, y, fold_asymmetry),
+        shading_slope=(skin_slope + nail_slope) / 2,
     )
 
 
-def _trace_folds(
-    grid: NailGrid, skin_weight: FloatArray, nail: FittedNail, full_width: float
-) -> tuple[FloatArray, FloatArray]:
-    """Return, for each row, the share of skin just outside the left and the right side wall."""
-    left, right = measure_sides(nail.outline, grid.y)
-    bands = (
-        np.abs(grid.x - center) < 0.07 * full_width
-        for center in (left - 0.12 * full_width, right + 0.12 * full_width)
-    )
-    left_fold, right_fold = (
-        (skin_weight * band).sum(axis=1) / np.maximum(band.sum(axis=1), 1) for band in bands
-    )
-    return left_fold, right_fold
-
-
-def _find_fold_end(grid: NailGrid, fold: FloatArray) -> float:
-    """Return the y of the step from skin to background that best fits `fold`."""
-    step_scores = np.cumsum((fold - 0.5) * (grid.y[:, 0] > 0))
-    return float(grid.y[step_scores.argmax(), 0])
-
-
-def _estimate_bed_length(
-    nail: FittedNail, full_width: float, fold_end: float, reliability: float, kind: PhotoKind
-) -> float:
-    """Use the end of the skin folds where skin and background differ, else typical anatomy."""
-    min_bed_share = 0.9 if kind is PhotoKind.HAND else 1.0
-    minimum = min(min_bed_share * nail.length, MIN_BED_ASPECT * full_width)
-    maximum = min(nail.length + 0.1 * full_width, MAX_BED_ASPECT * full_width)
-    measured = clamp(fold_end + 0.2 * full_width, minimum, maximum)
-    typical = min(nail.length, TYPICAL_BED_ASPECT * full_width)
-    return lerp(typical, measured, reliability).item()
+def _fit_fingertip(
+    points: FloatArray, skin_weights: FloatArray, reliability: float, aspect: float, kind: PhotoKind
+) -> Fingertip:
+    """Search the range that anatomy allows for a nail whose length is `aspect` widths."""
+    min_bed_share = 0.88 if kind is PhotoKind.HAND else 1.0
+    tip_range = (min(min_bed_share * aspect, MIN_BED_ASPECT), min(aspect + 0.3, MAX_BED_ASPECT))
+    typical_tip_y = min(aspect, TYPICAL_BED_ASPECT)
+    return fit_fingertip(points, skin_weights, reliability, tip_range, typical_tip_y)
 
 
 def _measure_shading_slope(
-    patch: FloatArray, x: FloatArray, y: FloatArray, fold_asymmetry: float
+    log_luminance: FloatArray, x: FloatArray, rows: NDArray[np.bool_], offset: float
 ) -> float:
-    """Compare both halves of the skin behind the cuticle, which is close to a cylinder."""
-    log_luminance = 2.2 * np.log(compute_luminance(patch) + 8)
-    rows = (y > -1.0) & (y < -0.15)
-    finger_x = x + 0.3 * fold_asymmetry
+    """Compare the bands at `offset` on both sides of x = 0; medians ignore highlights."""
     left, right = (
-        np.median(log_luminance[rows & (np.abs(finger_x - center) < 0.14)])
-        for center in (-0.36, 0.36)
+        np.median(log_luminance[rows & (np.abs(x - center) < 0.12)]) for center in (-offset, offset)
     )
-    return clamp((right - left) / 0.72, -1.2, 1.2)
+    return clamp((right - left) / (2 * offset), -2, 2)

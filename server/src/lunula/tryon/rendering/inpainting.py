@@ -7,6 +7,7 @@ from lunula.tryon.nail import RgbImage
 from lunula.tryon.rendering.arrays import (
     FloatArray,
     blur_field,
+    blur_planes,
     resize_planes,
     to_float32,
     to_planar,
@@ -14,6 +15,7 @@ from lunula.tryon.rendering.arrays import (
 from lunula.tryon.rendering.region import Region
 
 MATCH_CELLS_PER_RADIUS = 20
+TEXTURE_SIGMA_CELLS = 3.0
 INTERIOR_MATCH_WEIGHT = 0.5
 
 
@@ -70,3 +72,19 @@ def find_source_region(
     left = search.left + min(round(int(column) / scale), search.width - target.width)
     top = search.top + min(round(int(row) / scale), search.height - target.height)
     return Region(left, top, target.width, target.height)
+
+
+def extract_texture(
+    image: RgbImage, source: Region, target: Region, known: FloatArray
+) -> FloatArray:
+    """Return the fine detail of `source`, limited to the contrast of `target` where `known` is 1.
+
+    The limit keeps an object in `source` from being copied onto a plain background.
+    """
+    sigma = TEXTURE_SIGMA_CELLS
+    pixels = target.read_pixels(image, known.shape)[1]
+    local_mean = blur_field(pixels * known, sigma) / (blur_field(known, sigma) + 1e-3)
+    contrast = float((np.abs(pixels - local_mean) * known).sum() / (known.sum() + 1e-3))
+    source_mean = blur_planes(source.read_pixels(image, known.shape), sigma)
+    detail = source.read_pixels(image) - resize_planes(source_mean, source.shape)
+    return np.clip(detail, -2.5 * contrast, 2.5 * contrast)

@@ -116,6 +116,6 @@ def _estimate_direction(fingers: Sequence[Finger], hand_axis: FloatArray) -> Flo
     hand_lateral = np.array([-hand_axis[1], hand_axis[0]])
     lateral_slope = float(gradient @ hand_lateral)
     lateral = math.copysign(clamp(0.3 + 0.6 * abs(lateral_slope), 0.3, 0.6), lateral_slope)
-    longitudinal = clamp(0.3 * float(gradient @ hand_axis) - 0.08, -0.2, 0.05)
+    longitudinal = clamp(0.3 * float(gradient @ hand_axis) - 0.1, -0.2, 0.0)
     planar = lateral * hand_lateral + longitudinal * hand_axis
     return np.append(planar, math.sqrt(1 - planar @ planar))

@@ -10,8 +10,8 @@ from lunula.tryon.nail import RgbImage
 from lunula.tryon.rendering.arrays import FloatArray, Shape, resize_field, to_float32, to_planar
 
 SUBPIXEL_BITS = 4
-MAX_SUPERSAMPLING = 6
-MAX_SUPERSAMPLED_PIXELS = 250_000
+MAX_SUPERSAMPLING = 4
+MAX_SUPERSAMPLED_PIXELS = 160_000
 
 
 @dataclass(frozen=True)
@@ -71,5 +71,5 @@ class Region:
         scale = (factor * width / self.width, factor * height / self.height)
         points = (polygon - (self.left, self.top) + 0.5) * scale - 0.5
         fixed_points = np.round(points * (1 << SUBPIXEL_BITS)).astype(np.int32)
-        cv2.fillPoly(samples, [fixed_points], (255,), shift=SUBPIXEL_BITS)
+        cv2.fillPoly(samples, [fixed_points], (255,), cv2.LINE_AA, shift=SUBPIXEL_BITS)
         return resize_field(samples, (height, width)) / 255

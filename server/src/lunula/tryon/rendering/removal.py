@@ -13,11 +13,10 @@ from lunula.tryon.rendering.arrays import (
     resize_field,
     resize_planes,
     smoothstep,
-    to_float32,
 )
-from lunula.tryon.rendering.color import encode_srgb
+from lunula.tryon.rendering.color import create_color, encode_srgb
 from lunula.tryon.rendering.finger import Finger
-from lunula.tryon.rendering.inpainting import find_source_region, interpolate_hole
+from lunula.tryon.rendering.inpainting import extract_texture, find_source_region, interpolate_hole
 from lunula.tryon.rendering.polygons import compute_convex_hull, offset_polygon, resample_polygon
 from lunula.tryon.rendering.region import Region
 from lunula.tryon.rendering.silhouette import Silhouette
@@ -30,6 +29,8 @@ POLISH_MARGIN = 0.085
 MIN_CLONED_AREA = 0.06
 """In square nail widths. A smaller patch of background passes without texture."""
 SEARCH_RADIUS = 1.7
+LIMB_DARKENING = create_color(0.05, 0.11, 0.11)
+"""A fingertip is darker and redder where it curves away from the camera."""
 
 
 def remove_old_nails(image: RgbImage, silhouettes: Sequence[Silhouette]) -> None:
@@ -61,49 +62,38 @@ def _remove_old_nail(
     known = smoothstep(40, 0, resize_field(all_holes[region.slices], shape))
     hole = region.rasterize_polygon(hole_outline, shape)
     x, y = finger.nail.frame.compute_local_fields(region, shape)
+    radius = finger.fingertip.compute_radius(x / width, y / width)
+    distal = smoothstep(0.55, 0.8, y / finger.bed_length)
 
-    skin = _extend_fingertip(pixels, known, finger, x, y)
-    skin_fill = interpolate_hole(pixels, known * skin**2)
+    skin = _complete_skin_mask(pixels, known, finger, radius)
+    limb = smoothstep(0.7, 1.0, radius) * distal * smoothstep(0.5, 1.0, blur_field(hole, 2.0))
+    skin_fill = interpolate_hole(pixels, known * skin**2) * (1 - LIMB_DARKENING * limb)
     background_fill = interpolate_hole(pixels, known * (1 - skin) ** 2)
     fill = lerp(background_fill, skin_fill, skin)
 
     # Along the bed, the photo's own cuticle stays wherever it shows no trace of the old nail.
     residue = smoothstep(12, 36, np.abs(pixels - fill).max(axis=0))
     old_nail = region.rasterize_polygon(finger.nail.detected_outline, shape)
-    distal = smoothstep(0.55, 0.8, y / finger.bed_length)
     weight = np.maximum(old_nail, hole * np.maximum(residue, distal))
 
     exposed = hole * (1 - skin) * (1 - region.rasterize_polygon(silhouette.image_outline, shape))
-    source = None
+    replacement = resize_planes(fill, region.shape)
     if exposed.sum() > MIN_CLONED_AREA * (width * scale) ** 2:
         source = find_source_region(image, all_holes, region, fill, exposed, SEARCH_RADIUS * width)
-    if source is None:
-        replacement = resize_planes(fill, region.shape)
-    else:
-        texture_weight = np.minimum(3 * blur_field(exposed, 1.0), 1) * (1 - skin)
-        replacement = _add_texture(image, source, fill, texture_weight, known * (1 - skin) ** 2)
+        if source is not None:
+            texture = extract_texture(image, source, region, known * (1 - skin) ** 2)
+            texture_weight = np.minimum(3 * blur_field(exposed, 1.0), 1) * (1 - skin)
+            replacement += texture * resize_field(texture_weight, region.shape)
     region.blend_pixels(image, replacement, blur_field(weight, 0.6))
 
 
-def _extend_fingertip(
-    pixels: FloatArray, known: FloatArray, finger: Finger, x: FloatArray, y: FloatArray
+def _complete_skin_mask(
+    pixels: FloatArray, known: FloatArray, finger: Finger, radius: FloatArray
 ) -> FloatArray:
-    """Return a skin mask whose contour continues through the hole to a rounded fingertip."""
-    width = finger.full_width
-    tip_offset = np.maximum(y - finger.bed_length + 0.7 * width, 0)
-    radius = np.hypot(x / (0.68 * width), tip_offset / (0.7 * width))
-    typical = smoothstep(1.2, 0.8, radius)
-    reliability = finger.classifier.reliability
-    observed = lerp(typical, finger.classifier.classify_pixels(pixels), reliability)
-    correction = interpolate_hole((observed - typical)[None], known)[0]
-    softness = 0.45 - 0.3 * reliability
-    return smoothstep(0.5 - softness, 0.5 + softness, typical + correction)
-
-
-def _add_texture(
-    image: RgbImage, source: Region, fill: FloatArray, weight: FloatArray, known: FloatArray
-) -> FloatArray:
-    """Add to `fill` the detail that interpolating the same hole in `source` would lose."""
-    source_fill = interpolate_hole(source.read_pixels(image, weight.shape), known)
-    smooth_part = resize_planes(fill - weight * source_fill, source.shape)
-    return to_float32(smooth_part + resize_field(weight, source.shape) * source.read_pixels(image))
+    """Return a mask that is observed where `known` is 1, and the fitted fingertip elsewhere."""
+    fitted = smoothstep(1.06, 0.94, radius)
+    observed = finger.classifier.classify_pixels(pixels)
+    # The correction joins both contours at the hole's border, and fades away from the fingertip.
+    correction = interpolate_hole((observed - fitted)[None], known)[0]
+    mask = smoothstep(0.15, 0.85, fitted + correction * smoothstep(1.4, 1.1, radius))
+    return lerp(smoothstep(1.2, 0.8, radius), mask, finger.classifier.reliability)

@@ -4,13 +4,17 @@ import numpy as np
 
 from lunula.tryon.rendering.arrays import FloatArray, smoothstep, to_float32
 from lunula.tryon.rendering.coat import Coat
-from lunula.tryon.rendering.color import get_luminance
+from lunula.tryon.rendering.color import create_color, normalize_brightness
 from lunula.tryon.rendering.environment import Environment, sample_map
 from lunula.tryon.rendering.finger import Finger
 from lunula.tryon.rendering.lighting import SceneLight
 from lunula.tryon.rendering.surface import NailSurface
 
-AMBIENT_SHARE = 0.3
+AMBIENT_SHARE = 0.25
+MEDIAN_DIFFUSE = 0.95
+"""The reflections add the rest, so that the median colour of a plain nail is the swatch."""
+MAX_LIT_DIFFUSE = 1.1
+WINDOW_TINT = create_color(0.94, 0.98, 1.06)
 
 
 def shade_nail(
@@ -24,32 +28,40 @@ def shade_nail(
     """Return the nail's radiance; `backdrop` is the radiance behind it, on the same grid."""
     irradiance = light.get_irradiance(finger)
     on_bed = smoothstep(surface.bed_length, 0.7 * surface.bed_length, surface.y)
-    diffuse = _compute_diffuse(surface, light) * _compute_occlusion(surface, on_bed)
+    diffuse = _compute_diffuse(surface, finger, light) * _compute_occlusion(surface, on_bed)
 
-    # Light that the key does not supply has bounced off the skin, and has its colour.
-    skin_hue = finger.skin_color / get_luminance(finger.skin_color)
-    bounce = np.clip(1 - diffuse, 0, 1) * (0.1 + 0.14 * on_bed)
-    radiance = coat.albedo * irradiance * (diffuse + bounce * np.minimum(skin_hue, 2))
+    # Light in the shade has scattered in the pigment and bounced off the skin, and both tint it.
+    shade = np.clip(1 - diffuse, 0, 1)
+    bounce = normalize_brightness(finger.skin_color) * (shade * (0.3 + 0.25 * on_bed))
+    albedo = coat.albedo * (1 - 1.1 * shade * (1 - np.sqrt(coat.albedo)))
+    radiance = albedo * irradiance * (diffuse + bounce)
     radiance += coat.transmittance * backdrop
     radiance += coat.metallic * irradiance * sample_map(environment.rough_map, surface.normal)
 
     grazing = 1 - surface.normal[2]
-    fresnel = 0.55 * grazing * grazing * grazing
-    surroundings = finger.background_color + (finger.skin_color - finger.background_color) * on_bed
-    highlight = sample_map(environment.sharp_map, surface.normal)
-    return to_float32(radiance + fresnel * (surroundings - radiance) + highlight * irradiance)
+    radiance += 0.3 * grazing * grazing * grazing * (backdrop - radiance)
+    # The skin folds hide the room from the border of the bed.
+    visibility = 1 - on_bed * smoothstep(0.06, 0.015, surface.edge_distance)
+    # A light source stays bright in a dim photo.
+    source_color = WINDOW_TINT * irradiance**0.6
+    highlight = sample_map(environment.sharp_map, surface.normal) * visibility
+    return to_float32(radiance + highlight * source_color)
 
 
-def _compute_diffuse(surface: NailSurface, light: SceneLight) -> FloatArray:
-    """Return the irradiance factor, which is about 1 on the ridge."""
+def _compute_diffuse(surface: NailSurface, finger: Finger, light: SceneLight) -> FloatArray:
     light_x, light_y, light_z = light.direction.tolist()
     normal_x, normal_y, normal_z = surface.normal
-    key = np.maximum(normal_x * light_x + normal_y * light_y + normal_z * light_z, 0) / light_z
-    return to_float32(AMBIENT_SHARE * normal_z + (1 - AMBIENT_SHARE) * key)
+    key = np.maximum(normal_x * light_x + normal_y * light_y + normal_z * light_z, 0)
+    diffuse = AMBIENT_SHARE * normal_z + (1 - AMBIENT_SHARE) * key
+    diffuse *= np.exp(0.7 * finger.shading_slope * surface.x)
+    interior = diffuse[surface.edge_distance >= 0.15 * surface.edge_distance.max()]
+    # Under hard side light the lit half shows the swatch, and the rest falls below it.
+    median, lit = np.quantile(interior[::7], [0.5, 0.85]).tolist()
+    return to_float32(diffuse * min(MEDIAN_DIFFUSE / median, MAX_LIT_DIFFUSE / lit))
 
 
 def _compute_occlusion(surface: NailSurface, on_bed: FloatArray) -> FloatArray:
     """Darken the border: widely in the groove of the skin folds, narrowly on the free edge."""
-    groove = 0.36 * np.exp(surface.edge_distance * (-1 / 0.04))
-    free_edge = 0.25 * np.exp(surface.edge_distance * (-1 / 0.02))
+    groove = 0.36 * np.exp(surface.edge_distance * (-1 / 0.06))
+    free_edge = 0.2 * np.exp(surface.edge_distance * (-1 / 0.02))
     return to_float32(1 - free_edge - (groove - free_edge) * on_bed)

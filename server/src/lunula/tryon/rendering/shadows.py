@@ -4,7 +4,7 @@ import cv2
 import numpy as np
 
 from lunula.tryon.nail import RgbImage
-from lunula.tryon.rendering.arrays import blur_field, smoothstep
+from lunula.tryon.rendering.arrays import blur_field, lerp, smoothstep
 from lunula.tryon.rendering.color import create_color
 from lunula.tryon.rendering.frame import NailGrid
 from lunula.tryon.rendering.lighting import SceneLight
@@ -12,10 +12,12 @@ from lunula.tryon.rendering.region import Region
 from lunula.tryon.rendering.silhouette import Silhouette
 
 CELLS_PER_WIDTH = 40
-CONTACT_ABSORPTION = create_color(0.26, 0.36, 0.38)
+CONTACT_ABSORPTION = create_color(0.3, 0.48, 0.52)
 """Skin scatters red light furthest, so a shadow on it is warm."""
-CAST_ABSORPTION = 0.17
-CAST_SIGMA = 0.15
+CAST_ABSORPTION = create_color(0.11, 0.11, 0.105)
+SKIN_CAST_ABSORPTION = create_color(0.2, 0.27, 0.28)
+"""Skin behind a nail, such as the palm, is close to it and receives a deeper shadow."""
+CAST_SIGMA = 0.14
 MIN_ABSORPTION = 0.003
 
 
@@ -24,7 +26,7 @@ def draw_shadows(image: RgbImage, silhouette: Silhouette, light: SceneLight) -> 
     finger = silhouette.finger
     frame, width = finger.nail.frame, finger.full_width
     away_from_light = -(frame.basis @ light.direction[:2]) * width
-    cast_outline = silhouette.outline + 0.6 * away_from_light
+    cast_outline = silhouette.outline + 0.42 * away_from_light
     contact_outline = silhouette.outline + 0.04 * away_from_light
 
     points = np.vstack([cast_outline, contact_outline])
@@ -35,10 +37,13 @@ def draw_shadows(image: RgbImage, silhouette: Silhouette, light: SceneLight) -> 
 
     bed_position = grid.y / finger.bed_length
     contact = blur_field(grid.rasterize_polygon(contact_outline), 0.028 * CELLS_PER_WIDTH)
-    contact *= smoothstep(1.1, 0.8, bed_position)
-    free_edge = grid.rasterize_polygon(cast_outline) * smoothstep(0.75, 1.15, bed_position)
+    contact *= smoothstep(
+        1.1, 0.95, finger.fingertip.compute_radius(grid.x / width, grid.y / width)
+    )
+    free_edge = grid.rasterize_polygon(cast_outline) * smoothstep(0.5, 1.0, bed_position)
     cast = blur_field(free_edge, CAST_SIGMA * CELLS_PER_WIDTH)
-    absorption = CONTACT_ABSORPTION * contact + CAST_ABSORPTION * cast
+    cast_absorption = lerp(SKIN_CAST_ABSORPTION, CAST_ABSORPTION, finger.classifier.reliability)
+    absorption = np.maximum(CONTACT_ABSORPTION * contact, cast_absorption * cast)
 
     region = Region.enclose_points(frame.to_image(points), margin, image)
     factor = grid.project_planes(np.minimum(1 + MIN_ABSORPTION - absorption, 1), region)

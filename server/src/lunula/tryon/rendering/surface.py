@@ -41,7 +41,7 @@ class NailSurface:
     """Planes x, y and z of the unit normal, in image axes; z points at the camera."""
     length: float
     bed_length: float
-    tip_width: float
+    pointedness: float
     cell_size: float
     pixel_size: float
     """The size of one photo pixel."""
@@ -89,7 +89,7 @@ def build_surface(silhouette: Silhouette, seed: int) -> NailSurface:
         normal=_compute_normal(grid, slope_x + bevel_x + ripple_x, slope_y + bevel_y + ripple_y),
         length=length,
         bed_length=bed_length,
-        tip_width=silhouette.profile.tip_width,
+        pointedness=silhouette.pointedness,
         cell_size=cell_size,
         pixel_size=1 / width,
         seed=seed,
@@ -114,14 +114,14 @@ def _compute_edge_distance(coverage: FloatArray) -> FloatArray:
 
 def _compute_transverse_slope(position: FloatArray, roll: float) -> FloatArray:
     """Return the slope of the C-curve, which is flatter on the ridge than at the side walls."""
-    angle = position * (0.52 + 0.26 * position * position) + 0.5 * roll
+    angle = position * (0.56 + 0.3 * position * position) + 0.5 * roll
     return to_float32(np.tan(np.clip(angle, -1.3, 1.3)))
 
 
 def _compute_longitudinal_slope(y: FloatArray, length: float) -> FloatArray:
     """Return the slope of the arch, which rises from the cuticle to an apex and then falls."""
     along = np.clip(y / length, 0, 1)
-    return to_float32(0.36 * (along - 0.42) - 0.2 * np.exp(-np.maximum(y, 0) / 0.22))
+    return to_float32(0.42 * (along - 0.47) - 0.2 * np.exp(-np.maximum(y, 0) / 0.22))
 
 
 def _compute_bevel_slopes(
@@ -141,12 +141,13 @@ def _compute_bevel_slopes(
 def _compute_ripple_slopes(
     shape: tuple[int, int], cell_size: float, seed: int
 ) -> tuple[FloatArray, FloatArray]:
-    """Return the slight unevenness of brushed gel, which makes each highlight unique."""
+    """Return the nail's tilt and the unevenness of brushed gel, which vary the highlights."""
     generator = np.random.default_rng(seed)
     ripple_cell = (0.4 / cell_size, 0.22 / cell_size)
+    tilt_x, tilt_y = generator.uniform(-0.07, 0.07, 2).tolist()
     return (
-        0.016 * generate_noise(generator, shape, ripple_cell),
-        0.016 * generate_noise(generator, shape, ripple_cell),
+        tilt_x + 0.013 * generate_noise(generator, shape, ripple_cell),
+        tilt_y + 0.025 * generate_noise(generator, shape, ripple_cell),
     )
 
 

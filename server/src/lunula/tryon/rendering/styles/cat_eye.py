@@ -9,7 +9,7 @@ from lunula.tryon.rendering.surface import NailSurface
 
 
 def create_coat(surface: NailSurface, palette: Palette) -> Coat:
-    base = 0.42 * palette.polish**1.25
+    base = 0.45 * palette.polish**1.2
     hue = normalize_brightness(palette.polish)
     brightness = 0.5 + 0.3 * get_luminance(palette.polish) ** 0.5
 

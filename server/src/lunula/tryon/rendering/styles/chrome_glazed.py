@@ -15,6 +15,8 @@ def create_coat(surface: NailSurface, palette: Palette) -> Coat:
     tilt = surface.normal[0] * lateral_x + surface.normal[1] * lateral_y
     interference = 1 + 0.2 * np.cos(6.5 * tilt + 1.2 * surface.along + INTERFERENCE_PHASES)
     pearl = lerp(normalize_brightness(palette.polish), 1.0, 0.42) * interference
-    pearl *= 0.55 + 0.45 * get_luminance(palette.polish) ** 0.5
-    bands = evaluate_gaussian(np.abs(tilt) - 0.36, 0.13)
-    return Coat(albedo=0.64 * palette.polish + 0.3 * pearl * bands + 0.03 * pearl, metallic=1.7 * pearl)
+    lightness = get_luminance(palette.polish) ** 0.5
+    pearl *= 0.55 + 0.3 * lightness
+    sheen = 0.04 + 0.28 * evaluate_gaussian(np.abs(tilt) - 0.36, 0.14)
+    base = (0.6 + 0.14 * lightness) * palette.polish
+    return Coat(albedo=base + sheen * pearl, metallic=1.5 * pearl)

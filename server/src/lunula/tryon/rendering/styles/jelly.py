@@ -10,13 +10,16 @@ from lunula.tryon.rendering.surface import NailSurface
 
 
 def create_coat(surface: NailSurface, palette: Palette) -> Coat:
-    free_edge = compute_free_edge(surface, softness=0.07)
-    # The dye keeps the polish's hue at a higher brightness, and is thickest at the border.
-    dye = lerp(palette.polish, normalize_brightness(palette.polish), 0.3) + 0.012
-    thickness = 0.8 + 0.45 * smoothstep(0.2, 0.0, surface.edge_distance) - 0.18 * free_edge
+    free_edge = compute_free_edge(surface, softness=0.06)
+    # The dye keeps the polish's hue, is purer for a pastel, and is thickest at the border.
+    hue = normalize_brightness(palette.polish)
+    brightness = palette.polish.max().item() ** 0.7
+    dye = hue ** (1 + 1.2 * hue.min() ** 0.5 * brightness) * brightness + 0.01
+    thickness = 0.66 + 0.5 * smoothstep(0.24, 0.0, surface.edge_distance) - 0.12 * free_edge
+    thickness *= 0.72 + 0.28 * smoothstep(0.0, 0.5, surface.y)
     tint = np.exp(np.log(dye) * thickness)
-    bare_albedo = compute_bare_albedo(surface, lerp(palette.nail_bed, 0.8, 0.25), free_edge)
+    bare_albedo = compute_bare_albedo(surface, lerp(palette.nail_bed, 0.85, 0.25), free_edge)
     return Coat(
-        albedo=tint * bare_albedo * (1.08 - 0.36 * free_edge),
-        transmittance=0.42 * tint * free_edge,
+        albedo=tint * bare_albedo * (1.0 - 0.3 * free_edge),
+        transmittance=0.55 * tint * free_edge,
     )

@@ -3,16 +3,15 @@
 from lunula.tryon.rendering.arrays import lerp, smoothstep
 from lunula.tryon.rendering.bare_nail import compute_bare_albedo, compute_free_edge
 from lunula.tryon.rendering.coat import Coat, Palette
-from lunula.tryon.rendering.color import mix_pigments, parse_hex_color
+from lunula.tryon.rendering.color import create_pastel, mix_pigments
 from lunula.tryon.rendering.surface import NailSurface
-
-MILK_WHITE = parse_hex_color("#F6F3F1")
 
 
 def create_coat(surface: NailSurface, palette: Palette) -> Coat:
     free_edge = compute_free_edge(surface, softness=0.2)
-    wash = mix_pigments(palette.polish, MILK_WHITE, 0.45)
+    pastel = create_pastel(palette.polish, 0.42, 0.45 + 0.5 * palette.polish.max().item() ** 0.5)
+    wash = mix_pigments(pastel, palette.polish, 0.18)
     thickness = smoothstep(-0.04, 0.16, surface.edge_distance) * smoothstep(-0.5, 0.6, surface.y)
     bare_albedo = compute_bare_albedo(surface, palette.nail_bed, free_edge)
-    albedo = lerp(bare_albedo, wash, 0.36 + 0.3 * thickness + 0.1 * free_edge)
+    albedo = lerp(bare_albedo, wash, 0.36 + 0.34 * thickness + 0.1 * free_edge)
     return Coat(albedo=albedo * (1 - 0.12 * free_edge), transmittance=0.13 * wash * free_edge)

@@ -1,0 +1,86 @@
+import { PRODUCT_IDS, type Product, type ProductId } from '../../../types';
+import type { BillingPurchaseResult, StoreTransaction } from '../../billing';
+import { PlatformError } from '../../PlatformError';
+import { getNativeErrorCode } from '../nativeError';
+import NativeBilling, {
+  type NativePurchase,
+  type NativePurchaseRequest,
+} from '../specs/NativeBilling';
+
+type Store = StoreTransaction['store'];
+
+const HANDLED_ERROR_CODES = ['store_unavailable', 'purchase_not_allowed', 'already_owned'] as const;
+
+/** Awaits a `NativeBilling` call, and converts the rejections that the app handles. */
+export async function awaitStoreCall<Result>(call: Promise<Result>): Promise<Result> {
+  try {
+    return await call;
+  } catch (error) {
+    const code = HANDLED_ERROR_CODES.find(candidate => candidate === getNativeErrorCode(error));
+    throw code === undefined ? error : new PlatformError(code, { cause: error });
+  }
+}
+
+function isProductId(id: string): id is ProductId {
+  return PRODUCT_IDS.some(productId => productId === id);
+}
+
+/** Keeps the paid purchases of products that this version knows. */
+export function toTransactions(store: Store, purchases: NativePurchase[]): StoreTransaction[] {
+  return purchases.flatMap(({ id, productId, token, state }) =>
+    state === 'purchased' && isProductId(productId) ? [{ id, store, productId, token }] : [],
+  );
+}
+
+export async function getProducts(): Promise<Product[]> {
+  const products = await awaitStoreCall(NativeBilling.getProducts(PRODUCT_IDS));
+  return PRODUCT_IDS.flatMap(id => {
+    const product = products.find(candidate => candidate.id === id);
+    return product === undefined ? [] : [{ ...product, id }];
+  });
+}
+
+export async function requestPurchase(
+  store: Store,
+  request: NativePurchaseRequest,
+): Promise<BillingPurchaseResult> {
+  const { status, purchase } = await awaitStoreCall(NativeBilling.purchase(request));
+  if (status !== 'purchased') {
+    return { status };
+  }
+  const [transaction] = toTransactions(store, purchase === undefined ? [] : [purchase]);
+  if (transaction === undefined) {
+    throw new Error(`The store returned no transaction for productId=${request.productId}`);
+  }
+  // Both stores answer a change that starts at the next renewal with the current plan's product.
+  const isDeferred = transaction.productId !== request.productId;
+  return { status: isDeferred ? 'deferred' : 'purchased', transaction };
+}
+
+export async function getOwnedTransactions(store: Store): Promise<StoreTransaction[]> {
+  return toTransactions(store, await awaitStoreCall(NativeBilling.getOwnedPurchases()));
+}
+
+export async function getUnfinishedTransactions(store: Store): Promise<StoreTransaction[]> {
+  return toTransactions(store, await awaitStoreCall(NativeBilling.getUnfinishedPurchases()));
+}
+
+export function completeTransaction(transaction: StoreTransaction): Promise<void> {
+  return awaitStoreCall(NativeBilling.completePurchase(transaction.id));
+}
+
+export function openSubscriptionManagement(): Promise<void> {
+  return awaitStoreCall(NativeBilling.openSubscriptionManagement());
+}
+
+export function addTransactionListener(
+  store: Store,
+  listener: (transaction: StoreTransaction) => void,
+): () => void {
+  const subscription = NativeBilling.onPurchaseUpdated(purchase => {
+    toTransactions(store, [purchase]).forEach(transaction => listener(transaction));
+  });
+  // StoreKit delivers unfinished transactions once a launch, so the subscription comes first.
+  NativeBilling.observePurchases();
+  return () => subscription.remove();
+}

@@ -10,6 +10,8 @@ import cv2
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
+from lunula.tryon.nail import RgbImage
+
 FloatArray = NDArray[np.floating[Any]]
 Shape = tuple[int, ...]
 """(height, width)"""
@@ -25,13 +27,22 @@ def to_planar(interleaved: NDArray[Any]) -> FloatArray:
     return np.ascontiguousarray(interleaved.transpose(2, 0, 1), np.float32)
 
 
+def to_interleaved(planes: FloatArray) -> RgbImage:
+    """Round and saturate planar values to an 8-bit image."""
+    return to_uint8(cv2.merge([cv2.convertScaleAbs(plane) for plane in np.maximum(planes, 0)]))
+
+
+def to_uint8(values: ArrayLike) -> NDArray[np.uint8]:
+    return np.asarray(values, np.uint8)
+
+
 def clamp(value: float | np.floating[Any], minimum: float, maximum: float) -> float:
     return min(max(float(value), minimum), maximum)
 
 
 def smoothstep(start: float, end: float, values: ArrayLike) -> FloatArray:
     """Return 0 at `start`, 1 at `end` and a cubic ramp between; `end` may be below `start`."""
-    ramp = np.clip((to_float32(values) - start) * (1 / (end - start)), 0, 1)
+    ramp = ((to_float32(values) - start) * (1 / (end - start))).clip(0, 1)
     return to_float32(ramp * ramp * (3 - 2 * ramp))
 
 

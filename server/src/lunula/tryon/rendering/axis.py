@@ -7,9 +7,10 @@ import numpy as np
 from lunula.tryon.nail import RgbImage
 from lunula.tryon.rendering.arrays import (
     FloatArray,
-    blur_planes,
+    blur_field,
     compute_gradient,
     evaluate_gaussian,
+    to_planar,
 )
 from lunula.tryon.rendering.frame import NailFrame, NailGrid
 from lunula.tryon.rendering.polygons import compute_normals
@@ -17,7 +18,10 @@ from lunula.tryon.rendering.polygons import compute_normals
 CELLS_PER_WIDTH = 20
 CANDIDATE_ANGLES = np.radians(np.arange(-36.0, 37.0))
 DETECTOR_SIGMA = math.radians(20)
-EDGE_SIGMA = math.radians(9)
+EDGE_KERNEL = evaluate_gaussian(
+    CANDIDATE_ANGLES[:, None] - np.radians(np.arange(-90, 91)), math.radians(9)
+)
+"""The support that each one-degree bin of edge angles gives to each candidate."""
 DETECTOR_WEIGHT = 0.6
 
 
@@ -42,8 +46,8 @@ def _measure_side_walls(local_outline: FloatArray) -> tuple[float, float]:
     # The second harmonic of the normals measures elongation, and the fourth, squareness.
     elongation = np.exp(2j * normal_angles).mean()
     squareness = np.exp(4j * normal_angles).mean()
-    elongation_weight = 8 * max(elongation.real - 0.08, 0)
-    squareness_weight = 3 * max(squareness.real, 0)
+    elongation_weight = 6 * max(elongation.real - 0.08, 0)
+    squareness_weight = 2.5 * max(squareness.real, 0)
     weight = elongation_weight + squareness_weight + 1e-6
     angle = (
         elongation_weight * np.angle(elongation) / 2 + squareness_weight * np.angle(squareness) / 4
@@ -64,20 +68,16 @@ def _measure_finger_edges(
         (cuticle_y - 1.1 * scale, cuticle_y + 0.5 * scale),
         scale / CELLS_PER_WIDTH,
     )
-    gradients = [compute_gradient(plane) for plane in blur_planes(grid.sample_image(image), 1.0)]
-    gradient_x, gradient_y = np.sum(gradients, axis=0)
+    brightness = to_planar(grid.sample_image(image)).sum(axis=0)
+    gradient_x, gradient_y = compute_gradient(blur_field(brightness, 1.0))
     magnitudes = np.hypot(gradient_x, gradient_y)
     magnitudes *= evaluate_gaussian(np.abs(grid.x) / scale - 0.75, 0.3)
-    edge_angles = (np.pi / 2 - np.arctan2(gradient_y, gradient_x)) % np.pi - np.pi / 2
+    edge_bins = np.rint((90 - np.degrees(np.arctan2(gradient_y, gradient_x))) % 180).astype(int)
 
     side_angles, side_weights = [], []
     for side in (grid.x[0] < 0, grid.x[0] > 0):
-        histogram, bin_edges = np.histogram(
-            edge_angles[:, side], 90, (-np.pi / 2, np.pi / 2), weights=magnitudes[:, side] ** 2
-        )
-        bin_centers = (bin_edges[1:] + bin_edges[:-1]) / 2
-        kernel = evaluate_gaussian(CANDIDATE_ANGLES[:, None] - bin_centers, EDGE_SIGMA)
-        support = kernel @ histogram / (histogram.sum() + 1e3)
+        histogram = np.bincount(edge_bins[:, side].ravel(), magnitudes[:, side].ravel() ** 2, 181)
+        support = EDGE_KERNEL @ histogram / (histogram.sum() + 1e3)
         best_index = (support * evaluate_gaussian(CANDIDATE_ANGLES, DETECTOR_SIGMA)).argmax()
         side_angles.append(CANDIDATE_ANGLES[best_index])
         side_weights.append(support[best_index])

@@ -3,20 +3,22 @@
 import math
 from dataclasses import dataclass
 
+import cv2
 import numpy as np
 
 from lunula.tryon.nail import RgbImage
-from lunula.tryon.rendering.arrays import FloatArray, blur_field, clamp, compute_gradient
+from lunula.tryon.rendering.arrays import FloatArray, blur_field, clamp, compute_gradient, to_uint8
 from lunula.tryon.rendering.color import compute_luminance
 from lunula.tryon.rendering.finger import Finger
 from lunula.tryon.rendering.region import Region
 
-MAX_PATCH_RADIUS = 80
+MAX_PATCH_RADIUS = 48
 PROBE_SIGMA = 2.0
 GRADIENT_OPERATOR_VARIANCE = 0.55
 MIN_BLUR_SIGMA = 0.45
 MAX_BLUR_SIGMA = 3.0
 MAX_GRAIN_SIGMA = 2.2
+BLURRED_NOISE_SIGMA = 36.0
 
 
 @dataclass(frozen=True)
@@ -40,11 +42,12 @@ def measure_camera(image: RgbImage, finger: Finger) -> CameraResponse:
     )
 
 
-def generate_grain(region: Region, camera: CameraResponse) -> FloatArray:
-    generator = np.random.default_rng((region.left, region.top))
-    noise = generator.random((region.height, region.width), np.float32) - 0.5
-    # The factor restores unit variance to blurred uniform noise.
-    return blur_field(noise, 0.6) * (7.2 * camera.grain_sigma)
+def add_grain(image: RgbImage, camera: CameraResponse) -> RgbImage:
+    height, width = image.shape[:2]
+    noise = np.random.default_rng((height, width)).integers(0, 256, (height, width), np.uint8)
+    grain = cv2.cvtColor(cv2.GaussianBlur(noise, (3, 3), 0.6), cv2.COLOR_GRAY2RGB)
+    gain = camera.grain_sigma / BLURRED_NOISE_SIGMA
+    return to_uint8(cv2.addWeighted(image, 1, grain, gain, -127.5 * gain))
 
 
 def _measure_blur(luma: FloatArray) -> float:

@@ -1,8 +1,10 @@
 """Conversions between sRGB and linear light. Arrays have the channel as their first axis."""
 
+import cv2
 import numpy as np
 
-from lunula.tryon.rendering.arrays import FloatArray, smoothstep, to_float32
+from lunula.tryon.nail import RgbImage
+from lunula.tryon.rendering.arrays import FloatArray, smoothstep, to_float32, to_planar
 
 HIGHLIGHT_KNEE = 0.9
 
@@ -20,6 +22,14 @@ def decode_srgb(encoded: FloatArray) -> FloatArray:
     """Convert sRGB values in [0, 255] to linear light in [0, 1]."""
     unit = encoded / 255
     return to_float32(np.where(unit <= 0.04045, unit / 12.92, ((unit + 0.055) / 1.055) ** 2.4))
+
+
+DECODING_TABLE = decode_srgb(to_float32(np.arange(256)))
+
+
+def decode_image(image: RgbImage) -> FloatArray:
+    """Convert an sRGB image to planar linear light."""
+    return to_planar(cv2.LUT(np.ascontiguousarray(image), DECODING_TABLE))
 
 
 def encode_srgb(linear: FloatArray) -> FloatArray:
@@ -41,7 +51,8 @@ def get_luminance(color: FloatArray) -> float:
 
 
 def compute_median_color(planes: FloatArray) -> FloatArray:
-    return create_color(*np.median(planes.reshape(3, -1), axis=1))
+    values = np.sort(planes.reshape(3, -1), axis=1)
+    return create_color(*values[:, values.shape[1] // 2])
 
 
 def mix_pigments(first: FloatArray, second: FloatArray, weight: FloatArray | float) -> FloatArray:

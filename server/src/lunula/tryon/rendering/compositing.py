@@ -6,7 +6,7 @@ import cv2
 
 from lunula.tryon.nail import RgbImage
 from lunula.tryon.rendering.arrays import FloatArray, blur_field, blur_planes, to_float32
-from lunula.tryon.rendering.camera import CameraResponse, generate_grain
+from lunula.tryon.rendering.camera import CameraResponse, add_grain
 from lunula.tryon.rendering.color import encode_srgb
 from lunula.tryon.rendering.frame import NailGrid
 from lunula.tryon.rendering.region import Region
@@ -42,6 +42,6 @@ def composite_nail(
     region = Region.enclose_points(outline, 3 * camera.blur_sigma + 1, image)
     # The blur is also the low-pass filter for resampling from the grid to the photo.
     encoded = blur_planes(encode_srgb(radiance), max(0.7 * camera.blur_sigma / grid.step, 0.55))
-    color = grid.project_planes(encoded, region) + generate_grain(region, camera)
+    color = add_grain(grid.project_planes(encoded, region), camera)
     alpha = blur_field(region.rasterize_polygon(outline), camera.blur_sigma)
     region.blend_pixels(image, color, alpha)

@@ -12,6 +12,7 @@ from lunula.tryon.rendering.arrays import (
     FloatArray,
     blur_planes,
     clamp,
+    to_planar,
 )
 from lunula.tryon.rendering.color import compute_luminance, compute_median_color, decode_srgb
 from lunula.tryon.rendering.fingertip import Fingertip, fit_fingertip
@@ -71,7 +72,7 @@ def _measure_finger(
         (-1.1 * full_width, nail.length + 0.8 * full_width),
         full_width / CELLS_PER_WIDTH,
     )
-    patch = blur_planes(grid.sample_image(image), 0.7)
+    patch = blur_planes(to_planar(grid.sample_image(image)), 0.7)
     x, y = grid.x / full_width, grid.y / full_width
     visible_bed = min(nail.length / full_width, TYPICAL_BED_ASPECT)
 

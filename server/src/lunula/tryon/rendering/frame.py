@@ -7,7 +7,7 @@ import cv2
 import numpy as np
 
 from lunula.tryon.nail import RgbImage
-from lunula.tryon.rendering.arrays import FloatArray, Shape, to_float32, to_planar
+from lunula.tryon.rendering.arrays import FloatArray, Shape, to_float32, to_interleaved, to_uint8
 from lunula.tryon.rendering.region import Region
 
 
@@ -68,28 +68,14 @@ class NailGrid:
     def shape(self) -> tuple[int, int]:
         return self.y.size, self.x.size
 
-    def sample_image(self, image: RgbImage) -> FloatArray:
-        """Return the photo's sRGB values on this grid."""
-        samples = cv2.warpAffine(
-            image,
-            self._get_image_transform(),
-            self.shape[::-1],
-            flags=cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP,
-            borderMode=cv2.BORDER_REPLICATE,
-        )
-        return to_planar(samples)
+    def sample_image(self, image: RgbImage) -> RgbImage:
+        return _warp_image(image, self._get_image_transform(), self.shape, cv2.WARP_INVERSE_MAP)
 
-    def project_planes(self, planes: FloatArray, region: Region) -> FloatArray:
-        """Resample `planes` from this grid to the pixels of `region`."""
+    def project_planes(self, planes: FloatArray, region: Region) -> RgbImage:
+        """Resample `planes`, with values in [0, 255], from this grid to the pixels of `region`."""
         transform = self._get_image_transform()
         transform[:, 2] -= (region.left, region.top)
-        size = (region.width, region.height)
-        return to_float32(
-            [
-                cv2.warpAffine(plane, transform, size, borderMode=cv2.BORDER_REPLICATE)
-                for plane in planes
-            ]
-        )
+        return _warp_image(to_interleaved(planes), transform, region.shape)
 
     def rasterize_polygon(self, local_polygon: FloatArray) -> FloatArray:
         cells = (local_polygon - (self.x[0, 0], self.y[0, 0])) / self.step
@@ -98,3 +84,9 @@ class NailGrid:
     def _get_image_transform(self) -> FloatArray:
         first_cell = self.frame.to_image(np.array([self.x[0, 0], self.y[0, 0]]))
         return np.column_stack([self.frame.basis.T * self.step, first_cell])
+
+
+def _warp_image(image: RgbImage, transform: FloatArray, shape: Shape, flags: int = 0) -> RgbImage:
+    flags |= cv2.INTER_LINEAR
+    border_mode = cv2.BORDER_REPLICATE
+    return to_uint8(cv2.warpAffine(image, transform, shape[::-1], None, flags, border_mode))

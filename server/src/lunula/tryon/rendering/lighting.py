@@ -7,12 +7,12 @@ from dataclasses import dataclass
 import numpy as np
 
 from lunula.tryon.nail import RgbImage
-from lunula.tryon.rendering.arrays import FloatArray, clamp, lerp, smoothstep, to_float32, to_planar
+from lunula.tryon.rendering.arrays import FloatArray, clamp, lerp, smoothstep, to_float32
 from lunula.tryon.rendering.color import (
     compute_luminance,
     compute_median_color,
     create_color,
-    decode_srgb,
+    decode_image,
     get_luminance,
 )
 from lunula.tryon.rendering.finger import Finger
@@ -46,7 +46,7 @@ class SceneLight:
 
 def estimate_light(image: RgbImage, fingers: Sequence[Finger]) -> SceneLight:
     stride = max(max(image.shape[:2]) // THUMBNAIL_SIDE, 1)
-    thumbnail = decode_srgb(to_planar(image[::stride, ::stride]))
+    thumbnail = decode_image(image[::stride, ::stride])
     luminance = compute_luminance(thumbnail)
     scene_white = compute_median_color(thumbnail[:, luminance >= np.quantile(luminance, 0.94)])
     skin_color = compute_median_color(np.hstack([finger.skin_color for finger in fingers]))

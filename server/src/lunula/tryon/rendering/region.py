@@ -56,9 +56,8 @@ class Region:
         crop = image[self.slices]
         return to_planar(crop if shape is None else resize_field(crop, shape))
 
-    def blend_pixels(self, image: RgbImage, planes: FloatArray, alpha: FloatArray) -> None:
-        """Blend `planes` into `image`, in place; `alpha` may have any resolution."""
-        color = cv2.merge([cv2.convertScaleAbs(np.maximum(plane, 0)) for plane in planes])
+    def blend_pixels(self, image: RgbImage, color: RgbImage, alpha: FloatArray) -> None:
+        """Blend `color` into `image`, in place; `alpha` may have any resolution."""
         alpha = resize_field(alpha, self.shape)
         image[self.slices] = cv2.blendLinear(color, image[self.slices], alpha, 1 - alpha)
 

@@ -13,6 +13,7 @@ from lunula.tryon.rendering.arrays import (
     resize_field,
     resize_planes,
     smoothstep,
+    to_interleaved,
 )
 from lunula.tryon.rendering.color import create_color, encode_srgb
 from lunula.tryon.rendering.finger import Finger
@@ -84,7 +85,7 @@ def _remove_old_nail(
             texture = extract_texture(image, source, region, known * (1 - skin) ** 2)
             texture_weight = np.minimum(3 * blur_field(exposed, 1.0), 1) * (1 - skin)
             replacement += texture * resize_field(texture_weight, region.shape)
-    region.blend_pixels(image, replacement, blur_field(weight, 0.6))
+    region.blend_pixels(image, to_interleaved(replacement), blur_field(weight, 0.6))
 
 
 def _complete_skin_mask(

@@ -11,14 +11,13 @@ from lunula.tryon.rendering.lighting import SceneLight
 from lunula.tryon.rendering.region import Region
 from lunula.tryon.rendering.silhouette import Silhouette
 
-CELLS_PER_WIDTH = 40
+CELLS_PER_WIDTH = 32
 CONTACT_ABSORPTION = create_color(0.3, 0.48, 0.52)
 """Skin scatters red light furthest, so a shadow on it is warm."""
 CAST_ABSORPTION = create_color(0.11, 0.11, 0.105)
 SKIN_CAST_ABSORPTION = create_color(0.2, 0.27, 0.28)
 """Skin behind a nail, such as the palm, is close to it and receives a deeper shadow."""
 CAST_SIGMA = 0.14
-MIN_ABSORPTION = 0.003
 
 
 def draw_shadows(image: RgbImage, silhouette: Silhouette, light: SceneLight) -> None:
@@ -46,7 +45,5 @@ def draw_shadows(image: RgbImage, silhouette: Silhouette, light: SceneLight) -> 
     absorption = np.maximum(CONTACT_ABSORPTION * contact, cast_absorption * cast)
 
     region = Region.enclose_points(frame.to_image(points), margin, image)
-    factor = grid.project_planes(np.minimum(1 + MIN_ABSORPTION - absorption, 1), region)
-    image[region.slices] = cv2.multiply(
-        image[region.slices], cv2.merge(list(factor)), dtype=cv2.CV_8U
-    )
+    factor = grid.project_planes(255 * (1 - absorption), region)
+    image[region.slices] = cv2.multiply(image[region.slices], factor, scale=1 / 255)

@@ -115,7 +115,8 @@ def _compute_edge_distance(coverage: FloatArray) -> FloatArray:
 def _compute_transverse_slope(position: FloatArray, roll: float) -> FloatArray:
     """Return the slope of the C-curve, which is flatter on the ridge than at the side walls."""
     angle = position * (0.56 + 0.3 * position * position) + 0.5 * roll
-    return to_float32(np.tan(np.clip(angle, -1.3, 1.3)))
+    angle = angle.clip(-1.3, 1.3)
+    return to_float32(np.sin(angle) / np.cos(angle))
 
 
 def _compute_longitudinal_slope(y: FloatArray, length: float) -> FloatArray:

@@ -13,6 +13,7 @@ import { createNetworkMonitor } from './networkMonitor';
 import { permissions } from './permissions';
 import { photoLibrary } from './photoLibrary';
 import { photoPicker } from './photoPicker';
+import { SafeAreaProvider } from './SafeAreaProvider';
 import { secureStorage } from './secureStorage';
 import { deleteSharedCopies, shareSheet } from './shareSheet';
 import { viewCapture } from './viewCapture';
@@ -35,5 +36,6 @@ export function createNativeServices(): PlatformServices {
     haptics,
     GradientView,
     CameraView,
+    SafeAreaProvider,
   };
 }

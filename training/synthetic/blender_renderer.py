@@ -111,7 +111,7 @@ def _configure_cycles(quality: RenderQuality) -> None:
     cycles.sample_clamp_indirect = 3
     cycles.filter_width = 1.2
     cycles.use_denoising = True
-    cycles.denoising_prefilter = "NONE"
+    cycles.denoising_prefilter = "NONE" if quality.has_accurate_denoising else "FAST"
     cycles.denoising_quality = "HIGH" if quality.has_accurate_denoising else "FAST"
     bpy.context.view_layer.use_pass_object_index = True
 

@@ -34,12 +34,12 @@ def sample_response(
     luminance = radiance @ LUMINANCE_WEIGHTS
     limb_level = np.median(luminance[is_limb > 0]) + 1e-4
     gain = min(0.4 * 0.2**tone / limb_level, 1.25 / np.percentile(luminance, 90))
-    gain *= np.exp(rng.normal(-0.08, 0.22)) * (rng.uniform(0.35, 0.7) if rng.random() < 0.2 else 1)
+    gain *= np.exp(rng.normal(0, 0.2)) * (rng.uniform(0.35, 0.7) if rng.random() < 0.2 else 1)
     warmth, tint = rng.normal(0, 0.07), rng.normal(0, 0.025)
     return CameraResponse(
         gains=gain * np.exp([warmth, tint, -1.3 * warmth]),
         contrast=rng.uniform(0, 0.4),
-        sharpening=rng.uniform(0, 0.9),
+        sharpening=rng.uniform(0, 0.6),
         grain=rng.uniform(0.002, 0.014),
         local_contrast=rng.uniform(0, 0.5),
         blur_sigma=rng.uniform(0.5, 1.2) if rng.random() < 0.2 else 0,

@@ -18,8 +18,8 @@ from synthetic.numerics import (
 from synthetic.skin_color import SkinStyle, compute_base_color, interpolate_tone
 
 BED_COLORS = [(222, 172, 164), (212, 160, 148), (198, 146, 130), (180, 128, 112), (150, 104, 90)]
-FREE_EDGE_COLOR = decode_srgb((232, 218, 200))
-LUNULA_COLOR = decode_srgb((230, 204, 196))
+FREE_EDGE_COLOR = decode_srgb((236, 216, 200))
+LUNULA_COLOR = decode_srgb((234, 202, 190))
 YELLOWED_COLOR = decode_srgb((200, 172, 118))
 FRENCH_TIP_COLOR = decode_srgb((240, 238, 234))
 
@@ -48,7 +48,10 @@ class NailStyle:
     lunula_size: float = 0.2  # Share of the bed length.
     free_edge_opacity: float = 0.85
     yellowing: float = 0
-    streakiness: float = 0.02
+    streakiness: float = 0.012
+    mottling: float = 0.025
+    coolness: float = 0  # Positive values turn the bed towards grey and mauve.
+    edge_darkening: float = 0  # Dirt and shadow under the free edge.
     polish: Polish | None = None
 
 
@@ -64,23 +67,27 @@ def paint_nail(rng: Random, plate: NailPlate, skin: SkinStyle, style: NailStyle)
 
     flush = 0.2 * gaussian(smile + 1.3, 1.2) + 0.12 * gaussian(along - 0.3, 0.2) + 0.14 * across**2
     colors = bed_color * np.exp(-np.outer(flush - 0.06, [0.45, 1, 0.95]))
+    colors *= np.exp(style.coolness * np.array([-0.5, 0.2, 0.8]))
     keratin_scale = 1 - 0.35 * skin.tone
     if style.lunula_size > 0:
-        lunula = smoothstep(1.15, 0.75, np.hypot(across / 0.72, along / style.lunula_size))
-        colors = mix_colors(colors, LUNULA_COLOR * keratin_scale, 0.55 * lunula)
+        lunula = smoothstep(1.25, 0.65, np.hypot(across / 0.72, along / style.lunula_size))
+        colors = mix_colors(colors, LUNULA_COLOR * keratin_scale, 0.5 * lunula)
     blotches = smoothstep(-1.5, 1.5, sample_noise(rng, plate.coordinates, (3, 5)) + 2 * along - 1)
     colors = mix_colors(colors, YELLOWED_COLOR * keratin_scale, style.yellowing * blotches)
-    free_edge = smoothstep(-0.25, 0.3, smile) * style.free_edge_opacity
+    free_edge = smoothstep(-0.35, 0.45, smile) * style.free_edge_opacity
     edge_color = mix_colors(FREE_EDGE_COLOR, YELLOWED_COLOR, style.yellowing) * keratin_scale
     colors = mix_colors(colors, edge_color, free_edge)
     margin = smoothstep(0.9, 0, plate.edge_distances) * smoothstep(0, -1.5, smile)
     colors = mix_colors(colors, skin_color, 0.5 * margin)
+    mottling = style.mottling * sample_noise(rng, plate.coordinates, (3.5, 2.5))
+    dirt = gaussian(smile - 0.2, 0.6) * smoothstep(-1.5, 1, sample_noise(rng, plate.coordinates, 3))
+    colors *= np.exp(-np.outer(mottling + style.edge_darkening * dirt, [0.7, 1, 1.05]))
     streaks = sample_noise(rng, plate.coordinates, (0.5, 14))
     colors = colors * (style.brightness * (1 + style.streakiness * streaks))[:, None]
 
     if style.polish is not None:
         colors = _apply_polish(rng, plate, colors, smile, style.polish)
-    return np.clip(colors, 0, 0.92)
+    return np.asarray(np.clip(colors, 0, 0.92))
 
 
 def _apply_polish(

@@ -9,7 +9,6 @@ from synthetic.mesh import Mesh, build_grid_mesh
 from synthetic.numerics import FloatArray, IntArray, gaussian, smoothstep
 from synthetic.posing import PosedLimb
 
-RIM_DEPTH = 0.3
 BED_DEPTH = 0.55
 LONGITUDINAL_RADIUS = 55
 MINIMUM_TRANSVERSE_DROP = 0.2
@@ -26,7 +25,9 @@ class NailShape:
     cuticle_roundness: float = 0.8
     cuticle_exponent: float = 2.4
     taper: float = 0.08  # Relative narrowing at the cuticle.
+    distal_taper: float = 0.07
     fold_height: float = 0.3
+    groove_depth: float = 0.14
 
 
 @dataclass(frozen=True)
@@ -68,7 +69,7 @@ def fit_nail(
     section = points[points[:, 1] > tip - 0.6 * segment.length, 0]
     half_width = float(np.ptp(section) * shape.width_ratio / 2)
     bed_length = 2 * half_width * shape.aspect_ratio
-    near_tip = points[(points[:, 1] > tip - 0.45 * segment.length), 0]
+    near_tip = points[points[:, 1] > tip - 0.25 * segment.length, 0]
     center = (near_tip.min() + near_tip.max()) / 2
     origin = np.array([center, tip - shape.tip_inset - bed_length, 0])
     points = points - origin
@@ -88,7 +89,7 @@ def fit_nail(
     coordinates = grid.reshape(-1, 2)
     edge_distances = outline_tree.query(coordinates)[0]
     plate_heights = _evaluate_surface(coefficients, coordinates)
-    plate_heights -= RIM_DEPTH * np.square(1 - np.clip(edge_distances / 0.6, 0, 1))
+    plate_heights -= shape.groove_depth * np.square(1 - np.clip(edge_distances / 0.6, 0, 1))
     plate_points = segment.globalize_points(np.column_stack([coordinates, plate_heights]) + origin)
     plate_points = plate_points.reshape(*grid.shape[:2], 3)
 
@@ -100,8 +101,8 @@ def fit_nail(
     fold_weights = smoothstep(bed_length + shape.tip_inset - 0.5, 0.35 * bed_length, along)
     profile = (
         -BED_DEPTH
-        + (BED_DEPTH - 0.2) * smoothstep(-0.6, 0.1, distances)
-        + (shape.fold_height + 0.2) * smoothstep(-0.1, 1.1, distances) * fold_weights
+        + (BED_DEPTH - shape.groove_depth) * smoothstep(-0.6, 0.1, distances)
+        + (shape.fold_height + shape.groove_depth) * smoothstep(-0.1, 1.1, distances) * fold_weights
     )
     offsets = surface + profile - height
     dorsal_weights = smoothstep(-0.1, 0.5, upward)
@@ -156,6 +157,7 @@ def _build_plate_grid(
     )
     along = start + (end - start) * rows
     across = columns * half_width * (1 - shape.taper * smoothstep(0.7 * bed_length, 0, along))
+    across *= 1 - shape.distal_taper * smoothstep(0.45 * bed_length, 1.1 * bed_length, along)
     return np.stack([across, along], axis=-1)
 
 

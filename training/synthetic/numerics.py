@@ -18,7 +18,7 @@ NOISE_LATTICE_SIZE = 32
 def smoothstep(start: float, end: float, values: ArrayLike) -> FloatArray:
     """Ramp smoothly from 0 at `start` to 1 at `end`; `start` may exceed `end`."""
     ramp: FloatArray = np.clip((np.asarray(values) - start) / (end - start), 0, 1)
-    return ramp * ramp * (3 - 2 * ramp)
+    return np.asarray(ramp * ramp * (3 - 2 * ramp))
 
 
 def gaussian(values: ArrayLike, width: ArrayLike) -> FloatArray:

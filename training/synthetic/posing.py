@@ -146,4 +146,5 @@ def _round_tips(template: LimbTemplate, vertices: FloatArray, inflation: float) 
     for _ in range(STOCK_NAIL_SMOOTHING_STEPS):
         vertices = vertices + weights[:, None] * (smoothing @ vertices - vertices)
     weights = smoothing @ (smoothing @ weights)
-    return vertices + compute_normals(vertices, template.quads) * weights[:, None] * inflation
+    normals = compute_normals(vertices, template.quads)
+    return np.asarray(vertices + normals * weights[:, None] * inflation)

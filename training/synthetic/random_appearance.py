@@ -31,12 +31,12 @@ def sample_limb_surfaces(rng: Random, limb: Limb, skin_tone: float) -> list[Surf
         mottling=rng.uniform(0.8, 2.8),
         joint_darkening=rng.uniform(0.4, 1.8),
         cuticle_paleness=rng.uniform(0, 0.6),
-        groove_darkening=rng.uniform(0.1, 1),
+        groove_darkening=rng.uniform(0, 0.9),
         texture_index=int(rng.integers(len(limb.template.skin_paths))),
     )
     skin_material = Material(rng.uniform(0.42, 0.65), rng.uniform(0.2, 0.5) - 0.12 * skin_tone)
     nail_styles = _sample_bare_nails(rng, limb.kind)
-    nail_material = Material(rng.uniform(0.22, 0.55), rng.uniform(0.3, 0.6))
+    nail_material = Material(rng.uniform(0.2, 0.5), rng.uniform(0.35, 0.7))
     if rng.random() < POLISH_SHARES[limb.kind]:
         nail_styles = _add_polish(rng, nail_styles)
         roughness = rng.uniform(0.06, 0.25) if rng.random() < 0.88 else 0.55
@@ -57,7 +57,8 @@ def _sample_bare_nails(rng: Random, kind: LimbKind) -> list[NailStyle]:
     is_foot = kind is LimbKind.FOOT
     similarity = rng.uniform(0.2, 0.9) if is_foot else rng.uniform(0, 0.75)
     yellowing = rng.uniform(0.15, 0.8) * (rng.random() < (0.35 if is_foot else 0.08))
-    brightness, free_edge_opacity = rng.uniform(0.82, 1.15), rng.uniform(0.2, 0.9)
+    wear, coolness = rng.uniform(0.1, 1 if is_foot else 0.5), rng.normal(0.08, 0.1)
+    brightness, free_edge_opacity = rng.uniform(0.8, 1.15), rng.uniform(0.05, 0.85)
     return [
         NailStyle(
             skin_similarity=similarity * (0.8 if index == 0 else 1),
@@ -65,7 +66,10 @@ def _sample_bare_nails(rng: Random, kind: LimbKind) -> list[NailStyle]:
             lunula_size=rng.uniform(-0.1, 0.32) if index == 0 or not is_foot else 0,
             free_edge_opacity=free_edge_opacity * rng.uniform(0.7, 1.1),
             yellowing=yellowing * rng.uniform(0.4, 1),
-            streakiness=rng.uniform(0.01, 0.04) + 0.1 * yellowing,
+            streakiness=rng.uniform(0.005, 0.03) + 0.06 * yellowing,
+            mottling=wear * rng.uniform(0.05, 0.16),
+            coolness=coolness,
+            edge_darkening=wear**2 * rng.uniform(0, 1.2),
         )
         for index in range(5)
     ]

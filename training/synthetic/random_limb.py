@@ -60,7 +60,7 @@ def sample_limb(rng: Random, template: LimbTemplate, gesture: Gesture) -> Limb:
             digits=_sample_toes(rng, gesture),
             stem_yaw=rng.normal(0, 9),
             stem_elevation=rng.uniform(45, 88),
-            tip_inflation=rng.uniform(0.5, 1.7),
+            tip_inflation=rng.uniform(0.3, 1.5),
         )
         nail_shapes = _sample_toenails(rng)
     return build_limb(rng, template, pose, nail_shapes, relief_strength=rng.uniform(0.6, 2.4))
@@ -171,15 +171,16 @@ def _sample_fingernails(rng: Random, may_be_long: bool) -> list[NailShape]:
             tip_exponent=tip_exponent,
             cuticle_roundness=rng.uniform(0.7, 1),
             fold_height=rng.uniform(0.15, 0.45),
+            groove_depth=rng.uniform(0.05, 0.3),
         )
         for index in range(5)
     ]
 
 
 def _sample_toenails(rng: Random) -> list[NailShape]:
-    size, elongation = rng.uniform(0.86, 1.1), rng.uniform(0.75, 1.25)
-    free_edge, inset = rng.uniform(0.1, 1.5), rng.uniform(1.3, 3.4)
-    width_ratios = size * np.array([0.63, 0.58, 0.56, 0.54, 0.47]) * rng.uniform(0.9, 1.08, 5)
+    size, elongation = rng.uniform(0.86, 1.1), rng.uniform(0.65, 1.2)
+    free_edge, inset = rng.uniform(0.1, 1.5), rng.uniform(1.0, 3.2)
+    width_ratios = size * np.array([0.65, 0.63, 0.61, 0.58, 0.5]) * rng.uniform(0.9, 1.08, 5)
     aspect_ratios = (
         elongation * np.array([0.8, 0.72, 0.72, 0.68, 0.62]) * rng.uniform(0.85, 1.15, 5)
     )
@@ -189,12 +190,14 @@ def _sample_toenails(rng: Random) -> list[NailShape]:
             aspect_ratio=aspect_ratios[index],
             tip_inset=inset * rng.uniform(0.8, 1.2) + (index == 0),
             free_edge_length=free_edge * rng.uniform(0.5, 1.2) * (1.5 if index == 0 else 0.8),
-            tip_roundness=rng.uniform(0.3, 0.7),
-            tip_exponent=rng.uniform(2.1, 3.2),
+            tip_roundness=rng.uniform(0.35, 0.8),
+            tip_exponent=rng.uniform(2, 3),
             cuticle_roundness=rng.uniform(0.5, 0.95),
             cuticle_exponent=rng.uniform(2, 3.2),
             taper=rng.uniform(0, 0.2),
-            fold_height=rng.uniform(0.15, 0.8),
+            distal_taper=rng.uniform(0, 0.12),
+            fold_height=rng.uniform(0.1, 0.8),
+            groove_depth=rng.uniform(0.03, 0.3),
         )
         for index in range(5)
     ]

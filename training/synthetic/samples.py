@@ -34,39 +34,40 @@ CAMERA_DISTANCE = 600
 SUBDIVISION_LEVELS = 5
 JPEG_QUALITY = 92
 QUALITY = RenderQuality(sample_count=20, bounce_count=4, has_accurate_denoising=True)
-RESPONSE = CameraResponse(
-    np.ones(3), contrast=0.2, sharpening=0.45, grain=0.004, local_contrast=0.1
-)
+RESPONSE = CameraResponse(np.ones(3), contrast=0.2, sharpening=0.3, grain=0.004, local_contrast=0.1)
 # Frame height, and the space above the longest digit, in millimetres.
-FRAME_HEIGHTS = {LimbKind.HAND: 232, LimbKind.FOOT: 190}
-HEADROOMS = {LimbKind.HAND: 38, LimbKind.FOOT: 38}
+FRAME_HEIGHTS = {LimbKind.HAND: 222, LimbKind.FOOT: 190}
+HEADROOMS = {LimbKind.HAND: 35, LimbKind.FOOT: 38}
 
 FINGERS = [
-    [SegmentPose(40, -14, 46), SegmentPose(-9, -2, -18), SegmentPose(-1, 1, -14, 1.04, 0.96)],
-    [SegmentPose(6, -2), SegmentPose(-1.5, -7), SegmentPose(-1.5, -3, 0, 1.04)],
+    [SegmentPose(37, -14, 46), SegmentPose(-9, -2, -18), SegmentPose(-1, 1, -14, 1.04, 0.96)],
+    [SegmentPose(5, -2), SegmentPose(-1.5, -7), SegmentPose(-1.5, -3, 0, 1.04)],
     [SegmentPose(-1, -2), SegmentPose(0, -8), SegmentPose(0, -3, 0, 1.04)],
     [SegmentPose(-7, -2), SegmentPose(1, -8), SegmentPose(1, -3, 0, 1.04)],
-    [SegmentPose(-17, -2, 0, 1.08), SegmentPose(2, -6, 0, 1.1), SegmentPose(2, -3, 0, 1.08, 1.04)],
+    [SegmentPose(-15, -2, 0, 1.08), SegmentPose(2, -6, 0, 1.1), SegmentPose(2, -3, 0, 1.08, 1.04)],
 ]
 TOES = [
-    [SegmentPose(1, 1), SegmentPose(-3, 4, 0, 1.02)],
-    [SegmentPose(0, 5, 0, 0.96), SegmentPose(0, -6, 0, 0.96), SegmentPose(0, 0, 0, 0.96, 1.04)],
-    [SegmentPose(-1, 5), SegmentPose(1, -6), SegmentPose(1, 0, 0, 1, 1.04)],
-    [SegmentPose(-2, 5, 0, 1.05), SegmentPose(2, -6, 0, 1.05), SegmentPose(2, 0, 0, 1, 1.04)],
-    [SegmentPose(-4, 5), SegmentPose(3, -5), SegmentPose(3, 0, 0, 1, 1.06)],
+    [SegmentPose(1, 1), SegmentPose(-3, 4, 0, 1.04, 0.96)],
+    [SegmentPose(0, 5), SegmentPose(0, -6), SegmentPose(0, 0, 0, 0.96, 1.02)],
+    [SegmentPose(-2, 5), SegmentPose(1, -6), SegmentPose(1, 0)],
+    [SegmentPose(-3, 5, 0, 1.05), SegmentPose(3, -6, 0, 1.05), SegmentPose(2, 2, 0, 1.08, 0.9)],
+    [SegmentPose(-4, 5, 0, 1.05), SegmentPose(4, -5, 0, 1.05), SegmentPose(4, 0, 0, 1.05, 1.02)],
 ]
 FINGERNAIL = NailShape(
-    0.72, 1.25, 0.9, 1.3, tip_roundness=0.72, cuticle_roundness=0.9, fold_height=0.2
+    0.7, 1.24, 1.1, 1.2, tip_roundness=0.85, cuticle_roundness=0.92, fold_height=0.2
 )
-TOENAIL = NailShape(0.62, 0.86, 1.5, 0.8, tip_roundness=0.5, tip_exponent=2.6, fold_height=0.2)
+TOENAIL = NailShape(0.65, 0.88, 1.2, 0.8, tip_roundness=0.62, tip_exponent=2.4, fold_height=0.2)
 NAIL_SHAPES = {
     LimbKind.HAND: [replace(FINGERNAIL, aspect_ratio=1.12), *[FINGERNAIL] * 4],
     LimbKind.FOOT: [
-        replace(TOENAIL, aspect_ratio=0.92, tip_inset=2, free_edge_length=1.2),
-        *[TOENAIL] * 3,
+        replace(TOENAIL, aspect_ratio=0.92, tip_inset=1.7, free_edge_length=1.2),
+        TOENAIL,
+        TOENAIL,
+        replace(TOENAIL, width_ratio=0.6, aspect_ratio=0.85),
         replace(TOENAIL, width_ratio=0.56, aspect_ratio=0.82),
     ],
 }
+LUNULA_SIZES = {LimbKind.HAND: (0.25, 0.19, 0.17, 0.14, 0), LimbKind.FOOT: (0.2, 0, 0, 0, 0)}
 
 
 @dataclass(frozen=True)
@@ -79,12 +80,14 @@ class Sample:
     is_mirrored: bool = False
 
 
-LIGHT_SKIN = SkinStyle(0.17, redness=0.02, tip_flush=0.14, texture_index=7, groove_darkening=0.15)
+LIGHT_SKIN = SkinStyle(
+    0.19, redness=0.07, mottling=0.7, tip_flush=0.14, texture_index=7, groove_darkening=0.15
+)
 DEEP_SKIN = SkinStyle(
-    0.8, redness=0.03, joint_darkening=0.8, texture_index=7, groove_darkening=0.15
+    0.79, redness=0.07, mottling=0.6, joint_darkening=0.8, texture_index=7, groove_darkening=0.15
 )
 LIGHT_MATERIAL = Material(0.46, 0.42, has_skin_detail=True)
-DEEP_MATERIAL = Material(0.44, 0.22, has_skin_detail=True)
+DEEP_MATERIAL = Material(0.42, 0.26, has_skin_detail=True)
 SAMPLES = {
     "hand_light": Sample(
         LimbKind.HAND,
@@ -147,13 +150,16 @@ def render_samples(
 
 def build_sample_scene(rng: Random, template: LimbTemplate, sample: Sample) -> Scene:
     if sample.kind is LimbKind.HAND:
-        pose = LimbPose(sample.target_weights, FINGERS, -3, 6, tip_inflation=0.55)
+        pose = LimbPose(sample.target_weights, FINGERS, -3, 6, tip_inflation=0.68)
     else:
-        pose = LimbPose(sample.target_weights, TOES, 0, 42, tip_inflation=0.8)
+        pose = LimbPose(sample.target_weights, TOES, 0, 42, tip_inflation=0.35)
     limb = build_limb(rng, template, pose, NAIL_SHAPES[sample.kind], relief_strength=0.9)
-    nail_styles = [NailStyle(0.1, lunula_size=size) for size in (0.26, 0.19, 0.17, 0.14, 0.08)]
+    nail_styles = [
+        NailStyle(0.18, lunula_size=size, free_edge_opacity=0.72)
+        for size in LUNULA_SIZES[sample.kind]
+    ]
     surfaces = paint_limb(
-        rng, limb, sample.skin_style, sample.skin_material, nail_styles, Material(0.26)
+        rng, limb, sample.skin_style, sample.skin_material, nail_styles, Material(0.24)
     )
 
     placement = Placement(MIRROR if sample.is_mirrored else np.eye(3))
@@ -172,7 +178,7 @@ def build_sample_scene(rng: Random, template: LimbTemplate, sample: Sample) -> S
         floor=Floor(lower[2] + 1, decode_srgb([[sample.backdrop_color]])),
         camera=Camera(position, basis, HEIGHT * CAMERA_DISTANCE / frame_height, WIDTH, HEIGHT),
         lights=[
-            AreaLight(target + np.array([-560, 480, 900]), target, (600, 850), 0.82),
+            AreaLight(target + np.array([-560, 480, 900]), target, (600, 850), 0.8),
             AreaLight(target + np.array([800, 50, 600]), target, (900, 900), 0.14),
         ],
         environment=Environment(0.3),

@@ -49,7 +49,7 @@ def paint_skin(limb: Limb, style: SkinStyle) -> FloatArray:
     blood = (
         style.tip_flush * features.tips
         + 0.16 * features.joints * style.joint_darkening
-        + 0.16 * features.creases
+        + 0.1 * features.creases
         + style.mottling * (noise + 0.016 * features.fine_noise)
         - 0.05 * features.tendons
     ) * (1 - 0.6 * style.tone)

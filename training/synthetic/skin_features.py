@@ -8,7 +8,7 @@ from synthetic.makehuman import LimbKind
 from synthetic.numerics import FloatArray, Random, gaussian, sample_noise, smoothstep
 from synthetic.posing import PosedLimb, Segment
 
-CREASE_SPACING = 1.25
+CREASE_SPACING = 1.1
 
 
 @dataclass(frozen=True)
@@ -63,7 +63,7 @@ def compute_skin_features(rng: Random, limb: PosedLimb, kind: LimbKind) -> SkinF
     tendons *= back
     medium_noise = sample_noise(rng, vertices, 4.5)
     relief = (
-        -0.17 * creases
+        -0.15 * creases
         + 0.35 * joints
         + 0.9 * knuckles
         + 0.55 * tendons
@@ -93,7 +93,7 @@ def _draw_joint(
     plane = np.column_stack([across, along])[is_near]
     phase = plane[:, 1] * (1 + np.square(plane[:, 0] / 9)) / CREASE_SPACING
     phase += 0.22 * sample_noise(rng, plane, (5.5, 1.9)) + rng.random()
-    continuity = smoothstep(-1.3, 1.2, sample_noise(rng, plane, (6, 1.1)))
+    continuity = smoothstep(-1.6, 1.6, sample_noise(rng, plane, (6, 0.9)))
     lines = np.zeros_like(patch)
     lines[is_near] = gaussian(phase % 1 - 0.5, 0.22) * continuity
     return lines * smoothstep(0.2, 0.85, patch), patch

@@ -30,7 +30,7 @@ def sample_color(
 def sample_floor_texture(rng: Random, photo_paths: Sequence[Path]) -> FloatArray:
     if photo_paths and rng.random() < 0.25:
         photo = cv2.imread(str(photo_paths[rng.integers(len(photo_paths))]))
-        return 0.85 * decode_srgb(photo[..., ::-1])
+        return np.minimum(decode_srgb(photo[..., ::-1]), 0.9)
     painters = [_draw_tiles, _draw_wood, _draw_carpet, _draw_terrazzo, _draw_plain]
     texture = painters[rng.integers(len(painters))](rng)
     return np.clip(texture * np.exp(0.06 * _draw_noise(rng, 6, 6))[..., None], 0, 0.9)
@@ -43,7 +43,7 @@ def draw_microrelief() -> FloatArray:
     axis = np.arange(MICRORELIEF_RESOLUTION) / MICRORELIEF_RESOLUTION
     pixels = np.stack(np.meshgrid(axis, axis), axis=-1)
     height = np.ones(pixels.shape[:2])
-    for cell_size, depth, width in (((1.0, 0.5), 0.5, 0.3), ((2.6, 1.1), 0.3, 0.16)):
+    for cell_size, depth, width in (((0.45, 0.85), 0.42, 0.4), ((0.9, 2.8), 0.14, 0.2)):
         cell_counts = MICRORELIEF_TILE_SIZE / np.array(cell_size)
         seeds = rng.random((int(cell_counts.prod()), 2)) * cell_counts
         distances = KDTree(seeds, boxsize=cell_counts).query(pixels * cell_counts, k=2)[0]

@@ -3,7 +3,7 @@ import { setUpTests } from 'react-native-reanimated';
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
-jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ComponentType } from 'react';
+import { createContext, useContext, type ComponentType, type PropsWithChildren } from 'react';
 
 import type { Billing } from './billing';
 import type { GradientViewProps, Haptics, NetworkMonitor, Permissions } from './device';
@@ -32,6 +32,8 @@ export interface PlatformServices {
   viewCapture: ViewCapture;
   network: NetworkMonitor;
   haptics: Haptics;
+  /** Provides the insets that `useSafeAreaInsets` returns. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   GradientView: ComponentType<GradientViewProps>;
   CameraView: ComponentType<CameraViewProps>;
 }

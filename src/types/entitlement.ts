@@ -9,10 +9,18 @@ export interface Entitlement {
   /** When `planUsed` next returns to 0. */
   quotaResetsAt: string | null;
   willRenew: boolean;
+  /** The renewal payment failed, and the store keeps the plan active while it retries. */
+  isInGracePeriod: boolean;
   planUsed: number;
   planLimit: number;
   packCredits: number;
   /** Identifies the user to the stores and to support. Not a secret. */
   publicId: string;
   syncedAt: string;
+}
+
+export interface Balance {
+  planRemaining: number;
+  packCredits: number;
+  total: number;
 }

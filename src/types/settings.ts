@@ -1,0 +1,3 @@
+export interface Settings {
+  isHapticsEnabled: boolean;
+}

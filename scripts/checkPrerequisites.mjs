@@ -1,0 +1,10 @@
+// Names a missing prerequisite in one line, before the slow checks of `npm test` start.
+import { assertServerInstalled, findChromium } from './prerequisites.mjs';
+
+try {
+  assertServerInstalled();
+  findChromium();
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+}

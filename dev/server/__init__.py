@@ -1,0 +1,1 @@
+"""The development server: the real API with a fake store and model scenarios."""

@@ -1,0 +1,1 @@
+"""The Lunula API server."""

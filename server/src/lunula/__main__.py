@@ -1,0 +1,3 @@
+from lunula.cli import cli
+
+cli(prog_name="lunula")

@@ -1,0 +1,10 @@
+"""The time source, which services receive as a parameter."""
+
+from collections.abc import Callable
+from datetime import UTC, datetime
+
+Clock = Callable[[], datetime]
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)

@@ -1,0 +1,1 @@
+"""Design generation and the nail check."""

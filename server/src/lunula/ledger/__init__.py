@@ -1,0 +1,1 @@
+"""Billing accounts, their credits and the reservations that spend them."""

@@ -1,0 +1,77 @@
+"""Builds the real model, store verifiers and queue from the production settings."""
+
+from collections.abc import Callable
+from pathlib import Path
+
+import aiofiles
+from cryptography import x509
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
+from fastapi import FastAPI
+
+from lunula.app import create_app
+from lunula.clock import get_current_time
+from lunula.ledger.products import Store
+from lunula.purchases.stores.app_store import AppStoreVerifier
+from lunula.purchases.stores.app_store_api import AppStoreCredentials
+from lunula.purchases.stores.google_play import GooglePlayVerifier
+from lunula.purchases.stores.google_play_api import GooglePlayApi, ServiceAccount
+from lunula.purchases.stores.transport import create_store_client
+from lunula.purchases.verifier import StoreVerifier
+from lunula.settings import ProductionSettings, SettingsError
+from lunula.tryon.process_model import ProcessPoolModel
+from lunula.worker import CeleryJobQueue, create_celery_app
+
+
+async def create_production_app(settings: ProductionSettings) -> FastAPI:
+    store_verifiers = await load_store_verifiers(settings)
+    try_on_model = await ProcessPoolModel.load(settings.render_worker_count)
+    job_queue = CeleryJobQueue(create_celery_app(settings.redis_url))
+    return create_app(settings, try_on_model, store_verifiers, job_queue)
+
+
+async def load_store_verifiers(settings: ProductionSettings) -> dict[Store, StoreVerifier]:
+    """Each store has its own connection pool, so that one's outage does not delay the other."""
+    app_store_credentials = AppStoreCredentials(
+        bundle_id=settings.application_id,
+        app_id=settings.app_store_app_id,
+        issuer_id=settings.app_store_issuer_id,
+        key_id=settings.app_store_key_id,
+        private_key=await _read_file(settings, "app_store_private_key_path", _parse_private_key),
+        root_certificate=await _read_file(
+            settings, "app_store_root_certificate_path", x509.load_der_x509_certificate
+        ),
+    )
+    service_account_json = await _read_file(
+        settings, "google_play_service_account_path", ServiceAccount.model_validate_json
+    )
+    google_play_api = GooglePlayApi(
+        settings.application_id,
+        ServiceAccount.model_validate_json(service_account_json),
+        create_store_client(),
+        get_current_time,
+    )
+    return {
+        Store.APP_STORE: AppStoreVerifier(
+            app_store_credentials, create_store_client(), get_current_time
+        ),
+        Store.GOOGLE_PLAY: GooglePlayVerifier(google_play_api),
+    }
+
+
+async def _read_file(
+    settings: ProductionSettings, setting_name: str, validate: Callable[[bytes], object]
+) -> bytes:
+    """Fail at startup for a file that would otherwise fail the first purchase."""
+    path: Path = getattr(settings, setting_name)
+    try:
+        async with aiofiles.open(path, "rb") as file:
+            content = await file.read()
+        validate(content)
+    except (OSError, ValueError) as error:
+        message = f"{setting_name.upper()} ({path} is unreadable or has the wrong format)"
+        raise SettingsError(f"missing or invalid settings: {message}") from error
+    return content
+
+
+def _parse_private_key(content: bytes) -> object:
+    return load_pem_private_key(content, password=None)

@@ -1,0 +1,1 @@
+"""Verifies store purchases and records them in the ledger."""

@@ -1,0 +1,1 @@
+"""Rate limits that are shared by all server processes."""

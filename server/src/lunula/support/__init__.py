@@ -1,0 +1,1 @@
+"""Support requests, mailed to the operator."""

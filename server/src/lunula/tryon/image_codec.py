@@ -1,0 +1,106 @@
+"""Decodes photos to upright sRGB pixels, and encodes results without metadata."""
+
+from dataclasses import dataclass
+from io import BytesIO
+
+import cv2
+import numpy as np
+from PIL import ExifTags, Image, ImageCms, ImageOps, UnidentifiedImageError
+
+from lunula.tryon.errors import FailureReason, TryOnError
+from lunula.tryon.nail import RgbImage
+
+MIN_SHORT_SIDE = 512
+MAX_LONG_SIDE = 1536
+MAX_PIXEL_COUNT = 25_000_000
+JPEG_QUALITY = 92
+SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP")
+# The EXIF orientations that exchange width and height.
+TRANSPOSING_ORIENTATIONS = (5, 6, 7, 8)
+
+SRGB_PROFILE = ImageCms.createProfile("sRGB")
+
+
+@dataclass(frozen=True)
+class DecodedImage:
+    pixels: RgbImage
+    """The upright image, scaled down to at most `MAX_LONG_SIDE`."""
+    source_size: tuple[int, int]
+    """The upright image's width and height before scaling."""
+
+
+def decode_image(data: bytes, min_short_side: int = MIN_SHORT_SIDE) -> DecodedImage:
+    if not data:
+        raise TryOnError(FailureReason.EMPTY_IMAGE, "image file is empty")
+    try:
+        with Image.open(BytesIO(data), formats=SUPPORTED_FORMATS) as image:
+            _validate_size(image.size, min_short_side)
+            return _read_pixels(image)
+    except UnidentifiedImageError:
+        message = f"image format is none of {', '.join(SUPPORTED_FORMATS)}"
+        raise TryOnError(FailureReason.UNSUPPORTED_IMAGE, message) from None
+    except Image.DecompressionBombError:
+        message = f"image exceeds max_pixel_count={MAX_PIXEL_COUNT}"
+        raise TryOnError(FailureReason.IMAGE_TOO_LARGE, message) from None
+    except (OSError, SyntaxError, ValueError):
+        raise TryOnError(FailureReason.CORRUPT_IMAGE, "image is truncated or corrupt") from None
+
+
+def encode_image(pixels: RgbImage, image_format: str = "JPEG") -> bytes:
+    buffer = BytesIO()
+    # Chroma subsampling would bleed a saturated polish into the skin around it.
+    Image.fromarray(pixels).save(buffer, image_format, quality=JPEG_QUALITY, subsampling="4:4:4")
+    return buffer.getvalue()
+
+
+def _validate_size(size: tuple[int, int], min_short_side: int) -> None:
+    width, height = size
+    if width * height > MAX_PIXEL_COUNT:
+        message = f"image of {width}x{height} px exceeds max_pixel_count={MAX_PIXEL_COUNT}"
+        raise TryOnError(FailureReason.IMAGE_TOO_LARGE, message)
+    if min(size) < min_short_side:
+        message = f"image short side {min(size)} px is below min_short_side={min_short_side}"
+        raise TryOnError(FailureReason.IMAGE_TOO_SMALL, message)
+
+
+def _read_pixels(image: Image.Image) -> DecodedImage:
+    width, height = image.size
+    # A large JPEG decodes several times faster at 1/2, 1/4 or 1/8 scale.
+    image.draft(None, _get_scaled_size(width, height))
+    if image.getexif().get(ExifTags.Base.Orientation) in TRANSPOSING_ORIENTATIONS:
+        width, height = height, width
+    icc_profile = image.info.get("icc_profile")
+    ImageOps.exif_transpose(image, in_place=True)
+
+    image = _normalize_mode(image)
+    scaled_size = _get_scaled_size(width, height)
+    if image.size != scaled_size:
+        scaled_pixels = cv2.resize(np.asarray(image), scaled_size, interpolation=cv2.INTER_AREA)
+        image = Image.frombytes(image.mode, scaled_size, scaled_pixels.tobytes())
+    return DecodedImage(np.array(_convert_to_srgb(image, icc_profile)), (width, height))
+
+
+def _get_scaled_size(width: int, height: int) -> tuple[int, int]:
+    scale = min(1.0, MAX_LONG_SIDE / max(width, height))
+    return max(1, round(width * scale)), max(1, round(height * scale))
+
+
+def _normalize_mode(image: Image.Image) -> Image.Image:
+    """Return an 8-bit L, RGB or CMYK image, with any transparency composited on white."""
+    if image.mode == "I;16":
+        return Image.fromarray((np.asarray(image) >> 8).astype(np.uint8))
+    if image.has_transparency_data:
+        background = Image.new("RGBA", image.size, "white")
+        return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
+    return image if image.mode in ("L", "RGB", "CMYK") else image.convert("RGB")
+
+
+def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
+    """Like image viewers, treat an image with an unusable profile as sRGB."""
+    if icc_profile:
+        try:
+            profile = ImageCms.getOpenProfile(BytesIO(icc_profile))
+            return ImageCms.buildTransform(profile, SRGB_PROFILE, image.mode, "RGB").apply(image)
+        except ImageCms.PyCMSError:
+            pass
+    return image if image.mode == "RGB" else image.convert("RGB")

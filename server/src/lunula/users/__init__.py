@@ -1,0 +1,1 @@
+"""Anonymous users and bearer token authentication."""

@@ -1,0 +1,1 @@
+"""HTTP infrastructure that is shared by all routers."""

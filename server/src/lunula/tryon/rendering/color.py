@@ -27,7 +27,7 @@ def decode_srgb(encoded: FloatArray) -> FloatArray:
 DECODING_TABLE = decode_srgb(to_float32(np.arange(256)))
 
 
-def decode_image(image: RgbImage) -> FloatArray:
+def linearize_image(image: RgbImage) -> FloatArray:
     """Convert an sRGB image to planar linear light."""
     return to_planar(cv2.LUT(np.ascontiguousarray(image), DECODING_TABLE))
 

@@ -12,8 +12,8 @@ from lunula.tryon.rendering.color import (
     compute_luminance,
     compute_median_color,
     create_color,
-    decode_image,
     get_luminance,
+    linearize_image,
 )
 from lunula.tryon.rendering.finger import Finger
 
@@ -22,6 +22,9 @@ LIGHT_SKIN_ALBEDO = 0.36
 MAX_SKIN_ALBEDO = 0.42
 UNKNOWN_SKIN_ALBEDO = 0.17
 SCENE_WHITE_ALBEDO = 0.62
+SKIN_VARIATION = 0.84
+NEUTRAL_WARMTH = 0.06
+"""The log red-to-blue ratio up to which the light counts as white."""
 MIN_EXPOSURE = 0.06
 DEFAULT_SHADING_GRADIENT = np.array([-0.05, -0.03])
 """Light from the upper left, which applies when the fingers are lit evenly."""
@@ -41,12 +44,14 @@ class SceneLight:
     def get_irradiance(self, finger: Finger) -> FloatArray:
         """Scale the irradiance by the brightness of `finger`, so that a shadow stays a shadow."""
         ratio = get_luminance(finger.skin_color) / get_luminance(self.skin_color)
-        return to_float32(self.irradiance * clamp(ratio**0.7, 0.25, 1.08))
+        # Fingers differ in pigment too, so a small difference is not a shadow.
+        shadow = min(ratio / SKIN_VARIATION, 1) ** 0.85
+        return to_float32(self.irradiance * max(shadow, 0.25))
 
 
 def estimate_light(image: RgbImage, fingers: Sequence[Finger]) -> SceneLight:
     stride = max(max(image.shape[:2]) // THUMBNAIL_SIDE, 1)
-    thumbnail = decode_image(image[::stride, ::stride])
+    thumbnail = linearize_image(image[::stride, ::stride])
     luminance = compute_luminance(thumbnail)
     scene_white = compute_median_color(thumbnail[:, luminance >= np.quantile(luminance, 0.94)])
     skin_color = compute_median_color(np.hstack([finger.skin_color for finger in fingers]))
@@ -94,6 +99,7 @@ def _estimate_tint(skin_color: FloatArray, scene_white: FloatArray) -> FloatArra
     independence = smoothstep(1.5, 2.6, get_luminance(scene_white) / get_luminance(skin_color))
     white_cast = lerp(0.15 * white_warmth, 0.5 * white_warmth, independence).item()
     warmth = float(np.median([0, skin_excess, white_cast + 0.08 * skin_excess]))
+    warmth -= clamp(warmth, -NEUTRAL_WARMTH, NEUTRAL_WARMTH)
     tint = np.exp(create_color(0.35, 0, -0.65) * clamp(warmth, -0.3, 0.4))
     return to_float32(tint / max(get_luminance(tint), 0.96 * tint.max()))
 

@@ -10,7 +10,7 @@ from lunula.tryon.options import DesignOptions
 from lunula.tryon.rendering.bare_nail import estimate_nail_bed
 from lunula.tryon.rendering.camera import measure_camera
 from lunula.tryon.rendering.coat import Palette
-from lunula.tryon.rendering.color import decode_image, parse_hex_color
+from lunula.tryon.rendering.color import linearize_image, parse_hex_color
 from lunula.tryon.rendering.compositing import composite_nail, sort_back_to_front
 from lunula.tryon.rendering.environment import build_environment
 from lunula.tryon.rendering.finger import measure_fingers
@@ -53,7 +53,7 @@ def render_design(
         finger = silhouette.finger
         surface = build_surface(silhouette, seed=index)
         coat = STYLES[options.style].create_coat(surface, palette)
-        backdrop = decode_image(surface.grid.sample_image(output))
+        backdrop = linearize_image(surface.grid.sample_image(output))
         radiance = shade_nail(surface, coat, finger, light, environment, backdrop)
         draw_shadows(output, silhouette, light)
         composite_nail(output, silhouette, surface.grid, radiance, measure_camera(image, finger))

@@ -85,7 +85,9 @@ def _remove_old_nail(
             texture = extract_texture(image, source, region, known * (1 - skin) ** 2)
             texture_weight = np.minimum(3 * blur_field(exposed, 1.0), 1) * (1 - skin)
             replacement += texture * resize_field(texture_weight, region.shape)
-    region.blend_pixels(image, to_interleaved(replacement), blur_field(weight, 0.6))
+    region.blend_pixels(
+        image, to_interleaved(replacement), np.minimum(1.6 * blur_field(weight, 0.6), 1)
+    )
 
 
 def _complete_skin_mask(

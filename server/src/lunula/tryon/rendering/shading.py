@@ -12,8 +12,7 @@ from lunula.tryon.rendering.surface import NailSurface
 
 AMBIENT_SHARE = 0.25
 MEDIAN_DIFFUSE = 0.95
-"""The reflections add the rest, so that the median colour of a plain nail is the swatch."""
-MAX_LIT_DIFFUSE = 1.1
+MAX_LIT_DIFFUSE = 1.14
 WINDOW_TINT = create_color(0.94, 0.98, 1.06)
 
 
@@ -29,11 +28,12 @@ def shade_nail(
     irradiance = light.get_irradiance(finger)
     on_bed = smoothstep(surface.bed_length, 0.7 * surface.bed_length, surface.y)
     diffuse = _compute_diffuse(surface, finger, light) * _compute_occlusion(surface, on_bed)
+    diffuse *= _compute_diffuse_gain(surface, diffuse)
 
     # Light in the shade has scattered in the pigment and bounced off the skin, and both tint it.
-    shade = np.clip(1 - diffuse, 0, 1)
-    bounce = normalize_brightness(finger.skin_color) * (shade * (0.3 + 0.25 * on_bed))
-    albedo = coat.albedo * (1 - 1.1 * shade * (1 - np.sqrt(coat.albedo)))
+    shade = np.clip(0.92 - diffuse, 0, 1)
+    bounce = normalize_brightness(finger.skin_color) * (shade * (0.36 + 0.3 * on_bed))
+    albedo = coat.albedo * (1 - 1.25 * shade * (1 - np.sqrt(coat.albedo)))
     radiance = albedo * irradiance * (diffuse + bounce)
     radiance += coat.transmittance * backdrop
     radiance += coat.metallic * irradiance * sample_map(environment.rough_map, surface.normal)
@@ -53,11 +53,15 @@ def _compute_diffuse(surface: NailSurface, finger: Finger, light: SceneLight) ->
     normal_x, normal_y, normal_z = surface.normal
     key = np.maximum(normal_x * light_x + normal_y * light_y + normal_z * light_z, 0)
     diffuse = AMBIENT_SHARE * normal_z + (1 - AMBIENT_SHARE) * key
-    diffuse *= np.exp(0.7 * finger.shading_slope * surface.x)
-    interior = diffuse[surface.edge_distance >= 0.15 * surface.edge_distance.max()]
+    return to_float32(diffuse * np.exp(0.7 * finger.shading_slope * surface.x))
+
+
+def _compute_diffuse_gain(surface: NailSurface, diffuse: FloatArray) -> float:
+    """Return the factor that makes the nail's median colour the swatch."""
+    interior = diffuse[surface.edge_distance >= 0.05 * surface.edge_distance.max()]
     # Under hard side light the lit half shows the swatch, and the rest falls below it.
     median, lit = np.quantile(interior[::7], [0.5, 0.85]).tolist()
-    return to_float32(diffuse * min(MEDIAN_DIFFUSE / median, MAX_LIT_DIFFUSE / lit))
+    return float(min(MEDIAN_DIFFUSE / median, MAX_LIT_DIFFUSE / lit))
 
 
 def _compute_occlusion(surface: NailSurface, on_bed: FloatArray) -> FloatArray:

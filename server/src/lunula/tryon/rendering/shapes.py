@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from lunula.tryon.options import NailLength, NailShape, PhotoKind
-from lunula.tryon.rendering.arrays import FloatArray
+from lunula.tryon.rendering.arrays import FloatArray, to_float32
 
 FREE_EDGE_SHARES = {
     PhotoKind.HAND: {
@@ -54,7 +54,7 @@ class ShapeProfile:
         taper_position = np.clip((y - taper_start) / (length - taper_start), 0, 1)
         taper = 1 - (1 - self.tip_width) * taper_position**self.taper_exponent
         cap_position = np.clip(1 - (length - y) / min(self.cap_length, length - taper_start), 0, 1)
-        return taper * (1 - cap_position**self.cap_exponent) ** self.cap_sharpness
+        return to_float32(taper * (1 - cap_position**self.cap_exponent) ** self.cap_sharpness)
 
 
 SHAPE_PROFILES = {

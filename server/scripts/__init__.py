@@ -1,0 +1,1 @@
+"""Commands that render sheets and images with the product; run them with `python -m`."""

@@ -46,7 +46,9 @@ def _measure_side_walls(local_outline: FloatArray) -> tuple[float, float]:
     # The second harmonic of the normals measures elongation, and the fourth, squareness.
     elongation = np.exp(2j * normal_angles).mean()
     squareness = np.exp(4j * normal_angles).mean()
-    elongation_weight = 6 * max(elongation.real - 0.08, 0)
+    elongation_weight = (6 if elongation.real > 0 else 3) * max(abs(elongation.real) - 0.08, 0)
+    # A nail that is wider than long has its axis across the elongation.
+    elongation *= np.sign(elongation.real)
     squareness_weight = 2.5 * max(squareness.real, 0)
     weight = elongation_weight + squareness_weight + 1e-6
     angle = (

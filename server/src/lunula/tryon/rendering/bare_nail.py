@@ -23,7 +23,7 @@ def estimate_nail_bed(light: SceneLight) -> FloatArray:
     depth = smoothstep(LIGHT_SKIN_LOG_ALBEDO, DEEP_SKIN_LOG_ALBEDO, log_albedo)
     typical = mix_pigments(LIGHT_NAIL_BED, DEEP_NAIL_BED, depth)
     skin_hue = skin_albedo * (get_luminance(typical) / get_luminance(skin_albedo))
-    return np.minimum(mix_pigments(typical, skin_hue, 0.3), 0.9)
+    return np.minimum(mix_pigments(typical, skin_hue, 0.42), 0.9)
 
 
 def compute_free_edge(surface: NailSurface, softness: float) -> FloatArray:

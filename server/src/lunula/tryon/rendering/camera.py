@@ -35,7 +35,7 @@ def measure_camera(image: RgbImage, finger: Finger) -> CameraResponse:
     radius = min(finger.full_width, MAX_PATCH_RADIUS) + 4
     center = nail.frame.to_image(np.array([[side_x, 0.7 * finger.bed_length]]))
     luma = compute_luminance(Region.enclose_points(center, radius, image).read_pixels(image))
-    max_blur_sigma = clamp(0.03 * finger.full_width, MIN_BLUR_SIGMA, MAX_BLUR_SIGMA)
+    max_blur_sigma = clamp(0.05 * finger.full_width, MIN_BLUR_SIGMA, MAX_BLUR_SIGMA)
     return CameraResponse(
         blur_sigma=clamp(_measure_blur(luma), MIN_BLUR_SIGMA, max_blur_sigma),
         grain_sigma=min(_measure_grain(luma), MAX_GRAIN_SIGMA),

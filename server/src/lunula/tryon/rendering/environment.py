@@ -31,8 +31,7 @@ class Environment:
 def build_environment(light: SceneLight) -> Environment:
     coordinates = to_float32(np.linspace(-1, 1, MAP_SIZE))
     normal_x, normal_y = coordinates[None, :], coordinates[:, None]
-    half_vector = light.direction + np.array([0, 0, 1])
-    key_normal = half_vector[:2] / np.linalg.norm(half_vector)
+    key_normal = light.mirror_normal
 
     # `across` is positive on the key light's side of the hand.
     lateral = np.array([-light.hand_axis[1], light.hand_axis[0]])
@@ -87,4 +86,4 @@ def _draw_fill_light(across: FloatArray, along: FloatArray, patches: FloatArray)
 def _draw_room(across: FloatArray, along: FloatArray, patches: FloatArray) -> FloatArray:
     """Return faint furniture-like patches, except where the photographer blocks the room."""
     room = smoothstep(0.17, 0.2, np.hypot(across + 0.06, 0.55 * along) + 0.02 * patches)
-    return to_float32(0.001 + room * (0.002 + 0.012 * smoothstep(0.2, 0.6, patches)))
+    return to_float32(room * (0.0015 + 0.011 * smoothstep(0.2, 0.6, patches)))

@@ -17,7 +17,6 @@ from lunula.tryon.rendering.polygons import (
 )
 
 OUTLINE_POINT_COUNT = 128
-OUTLINE_HARMONIC_COUNT = 8
 MIN_THICKNESS_PIXELS = 2.0
 MAX_ELONGATION = 14.0
 
@@ -40,7 +39,9 @@ def fit_nail(image: RgbImage, nail: DetectedNail) -> FittedNail | None:
     if not _is_drawable(image, nail):
         return None
     hull = resample_polygon(compute_convex_hull(nail.outline), OUTLINE_POINT_COUNT)
-    smoothed = compute_convex_hull(smooth_polygon(hull, OUTLINE_HARMONIC_COUNT))
+    # A slender outline needs more harmonics for the same curvature at its cuticle.
+    thickness, extent = _measure_extents(hull)
+    smoothed = compute_convex_hull(smooth_polygon(hull, 4.6 + 1.4 * extent / thickness))
     outline = resample_polygon(smoothed, OUTLINE_POINT_COUNT)
     axis = refine_axis(image, outline, nail.direction / np.linalg.norm(nail.direction))
 
@@ -61,5 +62,10 @@ def _is_drawable(image: RgbImage, nail: DetectedNail) -> bool:
     height, width = image.shape[:2]
     if (nail.outline.max(axis=0) < 0).any() or (nail.outline.min(axis=0) > (width, height)).any():
         return False
-    thickness, extent = sorted(cv2.minAreaRect(to_float32(nail.outline))[1])
+    thickness, extent = _measure_extents(nail.outline)
     return thickness >= max(MIN_THICKNESS_PIXELS, extent / MAX_ELONGATION)
+
+
+def _measure_extents(outline: FloatArray) -> list[float]:
+    """Return the short and the long side of the smallest rectangle around `outline`."""
+    return sorted(cv2.minAreaRect(to_float32(outline))[1])

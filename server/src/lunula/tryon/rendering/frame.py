@@ -64,9 +64,24 @@ class NailGrid:
         )
         return cls(frame, x[None, :], y[:, None], step)
 
+    @classmethod
+    def cover_points(
+        cls, frame: NailFrame, local_points: FloatArray, margin: float, step: float
+    ) -> "NailGrid":
+        left, top = (local_points.min(axis=0) - margin).tolist()
+        right, bottom = (local_points.max(axis=0) + margin).tolist()
+        return cls.cover_ranges(frame, (left, right), (top, bottom), step)
+
     @property
     def shape(self) -> tuple[int, int]:
         return self.y.size, self.x.size
+
+    def contains_any(self, local_points: FloatArray) -> bool:
+        x, y = local_points.T
+        is_inside = (
+            (x > self.x.min()) & (x < self.x.max()) & (y > self.y.min()) & (y < self.y.max())
+        )
+        return bool(is_inside.any())
 
     def sample_image(self, image: RgbImage) -> RgbImage:
         return _warp_image(image, self._get_image_transform(), self.shape, cv2.WARP_INVERSE_MAP)

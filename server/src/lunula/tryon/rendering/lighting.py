@@ -20,11 +20,13 @@ from lunula.tryon.rendering.finger import Finger
 THUMBNAIL_SIDE = 64
 LIGHT_SKIN_ALBEDO = 0.36
 MAX_SKIN_ALBEDO = 0.42
-UNKNOWN_SKIN_ALBEDO = 0.17
+DEEP_SKIN_ALBEDO = 0.09
 SCENE_WHITE_ALBEDO = 0.62
 SKIN_VARIATION = 0.84
+MIN_SKIN_WARMTH = 0.55
 NEUTRAL_WARMTH = 0.06
 """The log red-to-blue ratio up to which the light counts as white."""
+OVEREXPOSED_SKIN_LUMINANCE = 0.52
 MIN_EXPOSURE = 0.06
 DEFAULT_SHADING_GRADIENT = np.array([-0.05, -0.03])
 """Light from the upper left, which applies when the fingers are lit evenly."""
@@ -40,6 +42,12 @@ class SceneLight:
     """The linear colour of a white surface at the hand."""
     skin_color: FloatArray
     """The median skin colour, as photographed."""
+
+    @property
+    def mirror_normal(self) -> FloatArray:
+        """The x and y of the normal that reflects the key light at the camera."""
+        half_vector = self.direction + np.array([0, 0, 1])
+        return to_float32(half_vector[:2] / np.linalg.norm(half_vector))
 
     def get_irradiance(self, finger: Finger) -> FloatArray:
         """Scale the irradiance by the brightness of `finger`, so that a shadow stays a shadow."""
@@ -73,16 +81,20 @@ def _estimate_exposure(
     """Tell deep skin in good light from light skin in dim light.
 
     A bare nail varies much less with skin tone than skin does, so the ratio of their luminances
-    gives the skin's albedo. Dark polish hides that cue. The brightest surfaces set a ceiling.
+    gives the skin's albedo. Under dark polish the skin's redness, which melanin raises, stands in.
+    The brightest surfaces set a ceiling.
     """
     skin_luminance = get_luminance(skin_color)
     nail_ratio = get_luminance(nail_color) / skin_luminance
     bare_nail_albedo = LIGHT_SKIN_ALBEDO / max(nail_ratio, 1) ** 1.5
-    albedo = lerp(UNKNOWN_SKIN_ALBEDO, bare_nail_albedo, smoothstep(0.45, 0.75, nail_ratio)).item()
+    redness = math.log((skin_color[0].item() + 0.005) / (skin_color[1].item() + 0.005))
+    hue_albedo = lerp(0.8 * LIGHT_SKIN_ALBEDO, DEEP_SKIN_ALBEDO, smoothstep(0.3, 0.85, redness))
+    albedo = lerp(hue_albedo, bare_nail_albedo, smoothstep(0.45, 0.75, nail_ratio)).item()
     hand_exposure = skin_luminance / albedo
     scene_exposure = min(get_luminance(scene_white) / SCENE_WHITE_ALBEDO, 1)
     exposure = min(hand_exposure**0.7 * scene_exposure**0.3, scene_exposure)
-    return clamp(max(exposure, skin_luminance / MAX_SKIN_ALBEDO), MIN_EXPOSURE, 1)
+    exposure = clamp(max(exposure, skin_luminance / MAX_SKIN_ALBEDO), MIN_EXPOSURE, 1)
+    return exposure * clamp(skin_luminance / OVEREXPOSED_SKIN_LUMINANCE, 1, 1.35)
 
 
 def _estimate_tint(skin_color: FloatArray, scene_white: FloatArray) -> FloatArray:
@@ -99,6 +111,12 @@ def _estimate_tint(skin_color: FloatArray, scene_white: FloatArray) -> FloatArra
     independence = smoothstep(1.5, 2.6, get_luminance(scene_white) / get_luminance(skin_color))
     white_cast = lerp(0.15 * white_warmth, 0.5 * white_warmth, independence).item()
     warmth = float(np.median([0, skin_excess, white_cast + 0.08 * skin_excess]))
+    # No skin is grey or blue, so cool skin proves cool light by itself.
+    warmth = (
+        min(warmth, 0.7 * (skin_warmth - MIN_SKIN_WARMTH))
+        if skin_warmth < MIN_SKIN_WARMTH
+        else warmth
+    )
     warmth -= clamp(warmth, -NEUTRAL_WARMTH, NEUTRAL_WARMTH)
     tint = np.exp(create_color(0.35, 0, -0.65) * clamp(warmth, -0.3, 0.4))
     return to_float32(tint / max(get_luminance(tint), 0.96 * tint.max()))

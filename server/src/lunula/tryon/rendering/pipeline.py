@@ -51,11 +51,11 @@ def render_design(
     remove_old_nails(output, silhouettes)
     for index, silhouette in enumerate(silhouettes):
         finger = silhouette.finger
-        surface = build_surface(silhouette, seed=index)
+        surface = build_surface(silhouette, light, seed=index)
         coat = STYLES[options.style].create_coat(surface, palette)
         backdrop = linearize_image(surface.grid.sample_image(output))
         radiance = shade_nail(surface, coat, finger, light, environment, backdrop)
-        draw_shadows(output, silhouette, light)
+        draw_shadows(output, silhouette, silhouettes[:index], light)
         composite_nail(output, silhouette, surface.grid, radiance, measure_camera(image, finger))
 
     outline_points = np.vstack([silhouette.image_outline for silhouette in silhouettes])

@@ -43,7 +43,7 @@ def shade_nail(
     # The skin folds hide the room from the border of the bed.
     visibility = 1 - on_bed * smoothstep(0.06, 0.015, surface.edge_distance)
     # A light source stays bright in a dim photo.
-    source_color = WINDOW_TINT * irradiance**0.6
+    source_color = WINDOW_TINT * irradiance**0.75
     highlight = sample_map(environment.sharp_map, surface.normal) * visibility
     return to_float32(radiance + highlight * source_color)
 

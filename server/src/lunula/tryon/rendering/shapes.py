@@ -49,7 +49,8 @@ class ShapeProfile:
         self, y: FloatArray, length: float, bed_length: float, kind: PhotoKind
     ) -> FloatArray:
         """Return the share of the full width that remains at each `y`."""
-        min_taper_start = MIN_TAPER_START_SHARES[kind] * bed_length
+        # A stubby bed keeps straight side walls past its end, or the nail would be a triangle.
+        min_taper_start = max(MIN_TAPER_START_SHARES[kind] * bed_length, min(0.6, 0.42 * length))
         taper_start = max(min(0.62 * bed_length, length - self.min_taper_length), min_taper_start)
         taper_position = np.clip((y - taper_start) / (length - taper_start), 0, 1)
         taper = 1 - (1 - self.tip_width) * taper_position**self.taper_exponent

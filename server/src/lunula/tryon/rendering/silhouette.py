@@ -69,7 +69,14 @@ def _match_length(finger: Finger, free_edge_share: float, median_aspect: float) 
     matched_bed_length = (finger.bed_length + median_aspect * finger.full_width) / 2
     matched_free_edge = matched_bed_length * (1 + free_edge_share) - finger.bed_length
     free_edge = free_edge_share * finger.bed_length
-    return finger.bed_length + clamp(matched_free_edge, 0.6 * free_edge, 1.3 * free_edge)
+    # A stubby bed would make every length look short.
+    bed_deficit = max(finger.full_width - finger.bed_length, 0)
+    extra_length = 0.6 * free_edge_share * bed_deficit
+    return (
+        finger.bed_length
+        + extra_length
+        + clamp(matched_free_edge, 0.6 * free_edge, 1.3 * free_edge)
+    )
 
 
 def _build_silhouette(

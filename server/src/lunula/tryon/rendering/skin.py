@@ -19,6 +19,12 @@ class SkinClassifier:
         """0 when the background looks like skin, as a palm does, and 1 when it is distinct."""
         return smoothstep(10, 24, compute_color_distance(self.background, self.skin)).item()
 
+    @property
+    def hue_similarity(self) -> float:
+        """1 when the background has the skin's hue at any brightness, as a shaded palm does."""
+        log_ratio = np.log((self.background + 8) / (self.skin + 8))
+        return smoothstep(0.24, 0.12, np.ptp(log_ratio)).item()
+
     def classify_pixels(self, pixels: FloatArray) -> FloatArray:
         """Return 1 for skin and 0 for background."""
         skin_distance = compute_color_distance(pixels, self.skin)

@@ -15,6 +15,7 @@ from lunula.tryon.rendering.arrays import (
     to_float32,
 )
 from lunula.tryon.rendering.frame import NailGrid
+from lunula.tryon.rendering.lighting import SceneLight
 from lunula.tryon.rendering.silhouette import Silhouette
 
 SUPERSAMPLING = 1.5
@@ -61,7 +62,7 @@ class NailSurface:
         return generate_noise(np.random.default_rng(self.seed), self.grid.shape, cell_size)
 
 
-def build_surface(silhouette: Silhouette, seed: int) -> NailSurface:
+def build_surface(silhouette: Silhouette, light: SceneLight, seed: int) -> NailSurface:
     finger = silhouette.finger
     width = finger.full_width
     grid = _create_grid(silhouette)
@@ -77,7 +78,7 @@ def build_surface(silhouette: Silhouette, seed: int) -> NailSurface:
 
     y, length, bed_length = grid.y / width, silhouette.length / width, finger.bed_length / width
     slope_x = _compute_transverse_slope(curve_position, finger.roll)
-    slope_y = _compute_longitudinal_slope(y, length)
+    slope_y = _compute_longitudinal_slope(y, length) + _compute_pitch(grid, light)
     bevel_x, bevel_y = _compute_bevel_slopes(coverage, y / bed_length, cell_size)
     ripple_x, ripple_y = _compute_ripple_slopes(grid.shape, cell_size, seed)
     return NailSurface(
@@ -99,11 +100,11 @@ def build_surface(silhouette: Silhouette, seed: int) -> NailSurface:
 def _create_grid(silhouette: Silhouette) -> NailGrid:
     """Supersample small nails and undersample large ones, so that the cost stays bounded."""
     width = silhouette.finger.full_width
-    left, top = (silhouette.outline.min(axis=0) - GRID_MARGIN * width).tolist()
-    right, bottom = (silhouette.outline.max(axis=0) + GRID_MARGIN * width).tolist()
+    margin = GRID_MARGIN * width
+    area = float((np.ptp(silhouette.outline, axis=0) + 2 * margin).prod())
     cells_per_width = clamp(SUPERSAMPLING * width, MIN_CELLS_PER_WIDTH, MAX_CELLS_PER_WIDTH)
-    step = max(width / cells_per_width, ((right - left) * (bottom - top) / MAX_CELL_COUNT) ** 0.5)
-    return NailGrid.cover_ranges(silhouette.finger.nail.frame, (left, right), (top, bottom), step)
+    step = max(width / cells_per_width, (area / MAX_CELL_COUNT) ** 0.5)
+    return NailGrid.cover_points(silhouette.finger.nail.frame, silhouette.outline, margin, step)
 
 
 def _compute_edge_distance(coverage: FloatArray) -> FloatArray:
@@ -123,6 +124,12 @@ def _compute_longitudinal_slope(y: FloatArray, length: float) -> FloatArray:
     """Return the slope of the arch, which rises from the cuticle to an apex and then falls."""
     along = np.clip(y / length, 0, 1)
     return to_float32(0.42 * (along - 0.47) - 0.2 * np.exp(-np.maximum(y, 0) / 0.22))
+
+
+def _compute_pitch(grid: NailGrid, light: SceneLight) -> float:
+    """Return the least pitch at which the nail shows the key light; the true one is unknown."""
+    required_slope = float(light.mirror_normal @ grid.frame.axis)
+    return required_slope - clamp(required_slope, -0.12, 0.04)
 
 
 def _compute_bevel_slopes(

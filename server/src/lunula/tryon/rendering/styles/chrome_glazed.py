@@ -7,13 +7,17 @@ from lunula.tryon.rendering.coat import Coat, Palette
 from lunula.tryon.rendering.color import create_color, get_luminance, normalize_brightness
 from lunula.tryon.rendering.surface import NailSurface
 
-INTERFERENCE_PHASES = create_color(0.0, 2.3, 4.0)
+INTERFERENCE_AMPLITUDES = create_color(0.13, 0.08, 0.24)
+INTERFERENCE_PHASES = create_color(0.0, 1.2, 3.6)
+"""The hue swings between gold, pink and lilac, and avoids green."""
 
 
 def create_coat(surface: NailSurface, palette: Palette) -> Coat:
     lateral_x, lateral_y = surface.grid.frame.basis[0].tolist()
     tilt = surface.normal[0] * lateral_x + surface.normal[1] * lateral_y
-    interference = 1 + 0.2 * np.cos(6.5 * tilt + 1.2 * surface.along + INTERFERENCE_PHASES)
+    interference = 1 + INTERFERENCE_AMPLITUDES * np.cos(
+        6.5 * tilt + 1.2 * surface.along + INTERFERENCE_PHASES
+    )
     pearl = lerp(normalize_brightness(palette.polish), 1.0, 0.42) * interference
     lightness = get_luminance(palette.polish) ** 0.5
     pearl *= 0.55 + 0.3 * lightness

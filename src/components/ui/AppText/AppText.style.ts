@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});

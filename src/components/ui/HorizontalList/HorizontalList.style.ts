@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  list: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.screenMargin },
+  content: { flexGrow: 1, paddingHorizontal: sizes.screenMargin },
+});

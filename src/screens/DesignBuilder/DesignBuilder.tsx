@@ -1,0 +1,144 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { OptionChips } from '../../components/design/OptionChips/OptionChips';
+import { StoreButton } from '../../components/design/StoreButton/StoreButton';
+import { NailPreview } from '../../components/nail/NailPreview/NailPreview';
+import { BottomBar } from '../../components/ui/BottomBar/BottomBar';
+import { Button } from '../../components/ui/Button/Button';
+import { InlineNotice } from '../../components/ui/InlineNotice/InlineNotice';
+import { Screen, type ScreenScrollView } from '../../components/ui/Screen/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader/ScreenHeader';
+import { Tile } from '../../components/ui/Tile/Tile';
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
+import { useStartDesign } from '../../hooks/useStartDesign';
+import { formatBrief } from '../../localization/formatBrief';
+import { formatOption, OPTION_FIELDS } from '../../localization/formatOption';
+import { createRestartAction } from '../../navigation/actions';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppServices, useDraft, usePhoto } from '../../store';
+import type { DesignOptions, Draft, PhotoKind } from '../../types';
+import { styles } from './DesignBuilder.style';
+import { NailCheckButton } from './NailCheckButton/NailCheckButton';
+import { StepOptions } from './StepOptions/StepOptions';
+import { StepTabs } from './StepTabs/StepTabs';
+import { useBuilderSteps } from './useBuilderSteps';
+
+/** Fills the choices that are still open, for drawing only. */
+function getPreviewOptions(draft: Draft, kind: PhotoKind): DesignOptions {
+  return {
+    colorId: draft.colorId ?? 'bare',
+    shape: draft.shape ?? (kind === 'hand' ? 'almond' : 'squoval'),
+    length: draft.length ?? 'medium',
+    style: draft.style,
+  };
+}
+
+export function DesignBuilderScreen({ navigation, route }: ScreenProps<'DesignBuilder'>) {
+  const { t } = useTranslation();
+  const { setOptions } = useAppServices().draft;
+  const { isCompact, isWide, isLargeText } = useLayoutMetrics();
+  const { isStarting, startDesign } = useStartDesign();
+  const draft = useDraft();
+  const photo = usePhoto(draft.photoId);
+  const firstOpenStep = OPTION_FIELDS.find(field => formatOption(draft, field) === null);
+  const { step, nextStep, goToStep } = useBuilderSteps(
+    route.params?.isVariation ? 'color' : (firstOpenStep ?? 'style'),
+  );
+  const scrollRef = useRef<ScreenScrollView>(null);
+  const kind = photo?.kind ?? 'hand';
+  const previewOptions = getPreviewOptions(draft, kind);
+  const regularPreviewHeight = isWide ? 168 : 122;
+  const previewHeight = isCompact ? 84 : regularPreviewHeight;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
+
+  function changePhoto() {
+    navigation.dispatch(createRestartAction('Capture', { kind }));
+  }
+
+  const toolbar = (
+    <View>
+      <View style={[styles.previewRow, isLargeText && styles.stacked]}>
+        {photo && (
+          <NailCheckButton photo={photo} height={previewHeight} onChangePhoto={changePhoto} />
+        )}
+        <Tile
+          accessible
+          role="img"
+          aria-label={t('builder.preview', { brief: formatBrief(previewOptions) })}
+          style={[styles.preview, !isLargeText && styles.previewBesidePhoto]}
+        >
+          <NailPreview kind={kind} {...previewOptions} nailCount={5} height={previewHeight - 8} />
+        </Tile>
+      </View>
+      <StepTabs draft={draft} currentStep={step} onSelect={goToStep} />
+    </View>
+  );
+
+  const footer = (
+    <BottomBar isRaised>
+      <OptionChips options={draft} />
+      {nextStep ? (
+        <Button
+          key="next"
+          label={t('builder.next')}
+          trailingIcon="arrowRight"
+          isDisabled={formatOption(draft, step) === null}
+          onPress={() => goToStep(nextStep)}
+        />
+      ) : (
+        <Button
+          key="start"
+          icon="sparkles"
+          label={t('builder.start')}
+          isDisabled={firstOpenStep !== undefined || !photo}
+          isLoading={isStarting}
+          onPress={startDesign}
+        />
+      )}
+    </BottomBar>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('common.newDesign')}>
+          <StoreButton />
+        </ScreenHeader>
+      }
+      toolbar={toolbar}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
+      {!photo && (
+        <InlineNotice
+          icon="imageOff"
+          message={t('builder.noPhoto')}
+          action={{ label: t('builder.choosePhoto'), onPress: changePhoto }}
+        />
+      )}
+      {!nextStep && firstOpenStep && (
+        <InlineNotice
+          icon="alert"
+          message={t('builder.incomplete')}
+          action={{
+            label: t(`builder.choose.${firstOpenStep}`),
+            onPress: () => goToStep(firstOpenStep),
+          }}
+        />
+      )}
+      <StepOptions
+        key={step}
+        step={step}
+        kind={kind}
+        draft={draft}
+        previewOptions={previewOptions}
+        onChange={setOptions}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { useEffect, useEffectEvent, useRef, useState, type ComponentRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+
+import { BottomBar } from '../../components/ui/BottomBar/BottomBar';
+import { Button } from '../../components/ui/Button/Button';
+import { FadeInView } from '../../components/ui/FadeInView/FadeInView';
+import { Screen } from '../../components/ui/Screen/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader/ScreenHeader';
+import { TextField } from '../../components/ui/TextField/TextField';
+import { MAX_BRIEF_LENGTH } from '../../constants/limits';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useProblemDialog } from '../../hooks/useProblemDialog';
+import { useRequiredDesign } from '../../hooks/useRequiredDesign';
+import { useRevealLastField } from '../../hooks/useRevealLastField';
+import { formatBrief } from '../../localization/formatBrief';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppServices } from '../../store';
+import type { Design } from '../../types';
+import { TechnicianCard } from './TechnicianCard/TechnicianCard';
+
+function BriefForm({ design }: { design: Design }) {
+  const { t } = useTranslation();
+  const { designs, sharing } = useAppServices();
+  const { showToast } = useFeedback();
+  const showProblem = useProblemDialog();
+  const storedBrief = design.briefText ?? formatBrief(design);
+  const [brief, setBrief] = useState(storedBrief);
+  const [isSharing, setIsSharing] = useState(false);
+  const cardRef = useRef<ComponentRef<typeof View>>(null);
+  const { scrollRef, onViewportLayout, onFocusChange } = useRevealLastField();
+
+  async function saveBrief() {
+    if (brief !== storedBrief && (await designs.setBrief(design.id, brief)) === 'failed') {
+      showToast(t('common.saveFailed'), 'error');
+    }
+  }
+
+  const saveBriefOnLeave = useEffectEvent(saveBrief);
+  useEffect(
+    () => () => {
+      saveBriefOnLeave();
+    },
+    [],
+  );
+
+  function handleFocusChange(isFocused: boolean) {
+    onFocusChange(isFocused);
+    if (!isFocused) {
+      saveBrief();
+    }
+  }
+
+  async function shareDesign() {
+    setIsSharing(true);
+    await saveBrief();
+    const outcome = await sharing.shareDesign(design.id, brief, cardRef);
+    setIsSharing(false);
+    if (outcome !== 'shared' && outcome !== 'cancelled') {
+      showProblem(outcome);
+    }
+  }
+
+  const footer = (
+    <BottomBar>
+      <Button icon="share" label={t('brief.share')} isLoading={isSharing} onPress={shareDesign} />
+    </BottomBar>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('brief.title')} />}
+      footer={footer}
+      scrollRef={scrollRef}
+      onViewportLayout={onViewportLayout}
+    >
+      <FadeInView>
+        <TechnicianCard ref={cardRef} design={design} brief={brief} />
+      </FadeInView>
+      <TextField
+        label={t('brief.field')}
+        placeholder={t('brief.placeholder')}
+        value={brief}
+        onChangeText={setBrief}
+        onFocusChange={handleFocusChange}
+        maxLength={MAX_BRIEF_LENGTH}
+        multiline
+      />
+    </Screen>
+  );
+}
+
+export function SendBriefScreen({ route }: ScreenProps<'SendBrief'>) {
+  const design = useRequiredDesign(route.params.designId);
+  return design ? <BriefForm design={design} /> : null;
+}

@@ -1,0 +1,68 @@
+import type { Point, Rectangle, Size } from '../types';
+
+/** The margin kept around a focus region, as a fraction of its longer side. */
+const FOCUS_MARGIN_RATIO = 0.07;
+
+function clamp(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+function addMargin(focus: Rectangle, image: Size): Rectangle {
+  const margin = Math.max(focus.width, focus.height) * FOCUS_MARGIN_RATIO;
+  const left = Math.max(focus.left - margin, 0);
+  const top = Math.max(focus.top - margin, 0);
+  return {
+    left,
+    top,
+    width: Math.min(focus.left + focus.width + margin, image.width) - left,
+    height: Math.min(focus.top + focus.height + margin, image.height) - top,
+  };
+}
+
+/** Centres `focusCenter` as far as possible without uncovering the viewport. */
+function getOffset(imageLength: number, focusCenter: number, viewportLength: number): number {
+  const overflow = imageLength - viewportLength;
+  return overflow < 0 ? -overflow / 2 : -clamp(focusCenter - viewportLength / 2, 0, overflow);
+}
+
+interface ImageLayoutOptions {
+  image: Size;
+  /** The region that must stay visible, in pixels of `image`. Defaults to the whole image. */
+  focus?: Rectangle;
+  viewport: Size;
+  /** How far to zoom in on `focus`, relative to the scale that just covers the viewport. */
+  maxZoom?: number;
+}
+
+/** Where to draw an image so that it covers the viewport, unless that would crop `focus`. */
+export function getImageLayout({
+  image,
+  focus,
+  viewport,
+  maxZoom = 1,
+}: ImageLayoutOptions): Rectangle {
+  const region = focus ? addMargin(focus, image) : { left: 0, top: 0, ...image };
+  const coverScale = Math.max(viewport.width / image.width, viewport.height / image.height);
+  const focusScale = Math.min(viewport.width / region.width, viewport.height / region.height);
+  const scale = Math.min(focusScale, coverScale * maxZoom);
+  const width = image.width * scale;
+  const height = image.height * scale;
+  return {
+    left: getOffset(width, (region.left + region.width / 2) * scale, viewport.width),
+    top: getOffset(height, (region.top + region.height / 2) * scale, viewport.height),
+    width,
+    height,
+  };
+}
+
+/** Returns undefined for no points. */
+export function getBoundingBox(points: readonly Point[]): Rectangle | undefined {
+  if (points.length === 0) {
+    return undefined;
+  }
+  const xValues = points.map(({ x }) => x);
+  const yValues = points.map(({ y }) => y);
+  const left = Math.min(...xValues);
+  const top = Math.min(...yValues);
+  return { left, top, width: Math.max(...xValues) - left, height: Math.max(...yValues) - top };
+}

@@ -128,6 +128,20 @@ describe('a full disk', () => {
     expect(server.countRequests('/designs/reserve')).toBe(0);
   });
 
+  it('does not upload the photo again until the user retries', async () => {
+    jest.useFakeTimers();
+    const { launchApp, server, scenario } = createTestDevice({ packCredits: 1 });
+    const app = await launchApp();
+    await app.prepareDraft();
+    scenario.setState({ storage: 'full' });
+    await app.createDesign();
+    const uploadCount = server.countRequests('/designs/generate');
+
+    await jest.advanceTimersByTimeAsync(SYNC_RETRY_INTERVAL_MS);
+
+    expect(server.countRequests('/designs/generate')).toBe(uploadCount);
+  });
+
   it('delays a paid image until there is space, at no further charge', async () => {
     const { launchApp, server, scenario } = createTestDevice({ packCredits: 2 });
     const app = await launchApp();

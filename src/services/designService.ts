@@ -70,7 +70,7 @@ export function createDesignService(
     try {
       await records.ensureLoaded();
       await Promise.all(records.getDesigns().map(design => generation.cancelDesign(design.id)));
-      await refunds.settleRefunds(records.getDesigns());
+      await refunds.settlePendingRefunds();
       await records.removeAll();
       return 'deleted';
     } catch (error) {

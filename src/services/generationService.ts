@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 
 import { isPlatformError } from '../platform';
 import { findDesignForDraft, getBalance, getDraftOptions } from '../store/selectors';
-import type { Design, DesignOptions, Photo, StartOutcome } from '../types';
+import type { CreditSource, Design, DesignOptions, Photo, StartOutcome } from '../types';
 import { ApiError, isApiError } from './api/ApiError';
 import { logError } from './common/logError';
 import type { EntitlementService } from './entitlementService';
@@ -43,16 +43,20 @@ export function createGenerationService(
   refunds: RefundService,
   entitlement: EntitlementService,
 ) {
-  const attemptsByDesignId = new Map<string, Attempt>();
+  const latestAttemptsByDesignId = new Map<string, Attempt>();
   let isStarting = false;
 
   function hasCachedCredit(): boolean {
     return getBalance(stores.entitlement.getState().entitlement).total > 0;
   }
 
-  async function completeAttempt(design: Design, reservation: Promise<void>, signal: AbortSignal) {
+  async function completeAttempt(
+    design: Design,
+    reservation: Promise<CreditSource>,
+    signal: AbortSignal,
+  ) {
     try {
-      await reservation;
+      records.setDesignState(design.id, { creditSource: await reservation });
       await results.fetchResult(design, signal);
       entitlement.refresh();
     } catch (error) {
@@ -68,12 +72,10 @@ export function createGenerationService(
    * Resolves after the reservation, to false if the balance is 0. Rendering continues afterwards.
    */
   async function beginAttempt(design: Design): Promise<boolean> {
-    const reservation = api
-      .reserveCredit(design.id)
-      .then(creditSource => records.setDesignState(design.id, { creditSource }));
+    const reservation = api.reserveCredit(design.id);
     const abortController = new AbortController();
     const completion = completeAttempt(design, reservation, abortController.signal);
-    attemptsByDesignId.set(design.id, { abortController, completion });
+    latestAttemptsByDesignId.set(design.id, { abortController, completion });
 
     try {
       await reservation;
@@ -93,7 +95,7 @@ export function createGenerationService(
     await api.getAppUserId();
     if (!hasCachedCredit()) {
       // A credit that a failed design still holds is returned first, and the cache may be stale.
-      await refunds.settleRefunds(records.getDesigns());
+      await refunds.settlePendingRefunds();
       if (!(await entitlement.refresh())) {
         return { status: 'unreachable' };
       }
@@ -113,13 +115,14 @@ export function createGenerationService(
 
   /** Uses the same design id again, so the server charges for it at most once. */
   async function restartDesign(design: Design): Promise<StartOutcome> {
+    const { status, errorCode } = design;
     let hasBegun = false;
     try {
       await records.updateDesign(design.id, { status: 'generating', errorCode: null });
       hasBegun = await beginAttempt(design);
     } finally {
       if (!hasBegun) {
-        await records.setDesignState(design.id, design);
+        await records.setDesignState(design.id, { status, errorCode });
       }
     }
     return hasBegun ? { status: 'started', designId: design.id } : { status: 'no_credits' };
@@ -192,7 +195,7 @@ export function createGenerationService(
 
   /** Does nothing unless the design is generating. */
   async function cancelDesign(designId: string): Promise<void> {
-    const attempt = attemptsByDesignId.get(designId);
+    const attempt = latestAttemptsByDesignId.get(designId);
     attempt?.abortController.abort();
     await attempt?.completion;
   }

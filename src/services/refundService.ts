@@ -7,10 +7,7 @@ import type { RecordService } from './recordService';
 import { getDesignErrorCode, type ResultService } from './resultService';
 import type { ServiceContext } from './ServiceContext';
 
-/** True while another call to the server can settle the design without the user's help. */
-export function isAwaitingServer({ isRefundPending, errorCode }: Design): boolean {
-  return isRefundPending && errorCode !== 'storage_full';
-}
+const TRANSIENT_ERROR_CODES: readonly DesignErrorCode[] = ['network', 'server', 'timeout'];
 
 export type RefundService = ReturnType<typeof createRefundService>;
 
@@ -21,6 +18,9 @@ export function createRefundService(
   results: ResultService,
   entitlement: EntitlementService,
 ) {
+  /** Paid designs whose image cannot be fetched until the user acts, such as by freeing space. */
+  const blockedDesignIds = new Set<string>();
+
   function markFailed(designId: string, errorCode: DesignErrorCode): Promise<void> {
     return records.setDesignState(designId, { status: 'failed', errorCode, isRefundPending: true });
   }
@@ -29,7 +29,11 @@ export function createRefundService(
     try {
       await results.fetchResult(design);
     } catch (error) {
-      await markFailed(design.id, getDesignErrorCode(error));
+      const errorCode = getDesignErrorCode(error);
+      if (!TRANSIENT_ERROR_CODES.includes(errorCode)) {
+        blockedDesignIds.add(design.id);
+      }
+      await markFailed(design.id, errorCode);
     }
     entitlement.refresh();
   }
@@ -56,10 +60,12 @@ export function createRefundService(
     return true;
   });
 
-  async function settleRefunds(designs: readonly Design[]): Promise<void> {
-    const pendingDesigns = designs.filter(design => design.isRefundPending);
+  async function settlePendingRefunds(): Promise<void> {
+    const pendingDesigns = records
+      .getDesigns()
+      .filter(design => design.isRefundPending && !blockedDesignIds.has(design.id));
     await Promise.all(pendingDesigns.map(design => settleRefund(design.id)));
   }
 
-  return { markFailed, settleRefund, settleRefunds };
+  return { markFailed, settleRefund, settlePendingRefunds };
 }

@@ -4,7 +4,7 @@ import { openEntitlementSocket } from './api/entitlementSocket';
 import { logError } from './common/logError';
 import type { EntitlementService } from './entitlementService';
 import type { RecordService } from './recordService';
-import { isAwaitingServer, type RefundService } from './refundService';
+import type { RefundService } from './refundService';
 import type { ServiceContext } from './ServiceContext';
 import type { TransactionService } from './transactionService';
 
@@ -25,14 +25,14 @@ export function createSyncService(
     if (stores.purchase.getState().hasUnrecordedPurchase) {
       transactions.recordUnfinishedTransactions();
     }
-    refunds.settleRefunds(records.getDesigns().filter(isAwaitingServer));
+    refunds.settlePendingRefunds();
   }
 
   /** Returns the function that disconnects. */
   function connectToServer(): () => void {
     entitlement.refresh();
     transactions.recordUnfinishedTransactions();
-    records.ensureLoaded().then(() => refunds.settleRefunds(records.getDesigns()), logError);
+    records.ensureLoaded().then(refunds.settlePendingRefunds, logError);
 
     const retryTimer = setInterval(retryFailedWork, SYNC_RETRY_INTERVAL_MS);
     const closeSocket = openEntitlementSocket(

@@ -18,7 +18,7 @@ const MAX_TAP_DISTANCE = 16;
 const DIVIDER_HIT_DISTANCE = 36;
 /** Within this distance of an edge, which a finger cannot quite reach, the divider snaps to it. */
 const EDGE_SNAP_DISTANCE = 12;
-const ACTIVATION_DISTANCE = 6;
+const ACTIVATION_OFFSETS: [number, number] = [-6, 6];
 
 /** A scale about the viewport's centre, followed by a translation. */
 type Zoom = {
@@ -70,17 +70,14 @@ export function useSliderGestures({ viewport, isZoomable, onDragEnd }: SliderGes
   const pan = usePanGesture({
     testID: 'slider-pan',
     maxPointers: 1,
+    activeOffsetX: ACTIVATION_OFFSETS,
     // A slider that does not zoom lies in a scroll view, which keeps the vertical drags.
-    ...(isZoomable
-      ? { minDistance: ACTIVATION_DISTANCE }
-      : { activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE] }),
+    activeOffsetY: isZoomable ? ACTIVATION_OFFSETS : undefined,
     onBegin: ({ x }) => {
-      'worklet';
       const distance = Math.abs(x - position.get() * viewport.width);
       isDraggingDivider.set(zoom.get().scale === 1 || distance <= DIVIDER_HIT_DISTANCE);
     },
     onUpdate: ({ x, changeX, changeY }) => {
-      'worklet';
       if (!isDraggingDivider.get()) {
         const current = zoom.get();
         zoom.set(
@@ -96,7 +93,6 @@ export function useSliderGestures({ viewport, isZoomable, onDragEnd }: SliderGes
       }
     },
     onDeactivate: () => {
-      'worklet';
       scheduleOnRN(onDragEnd, position.get());
     },
   });
@@ -105,7 +101,6 @@ export function useSliderGestures({ viewport, isZoomable, onDragEnd }: SliderGes
     testID: 'slider-pinch',
     enabled: isZoomable,
     onUpdate: ({ scaleChange, focalX, focalY }) => {
-      'worklet';
       zoom.set(scaleZoom(zoom.get(), scaleChange, focalX, focalY, viewport));
     },
   });
@@ -116,7 +111,6 @@ export function useSliderGestures({ viewport, isZoomable, onDragEnd }: SliderGes
     numberOfTaps: 2,
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: ({ x, y }) => {
-      'worklet';
       const isZoomedIn = zoom.get().scale > 1;
       zoom.set(
         withTiming(isZoomedIn ? NO_ZOOM : scaleZoom(NO_ZOOM, DOUBLE_TAP_ZOOM, x, y, viewport)),

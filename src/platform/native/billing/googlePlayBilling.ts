@@ -6,13 +6,9 @@ import NativeBilling, {
   type NativePurchaseRequest,
 } from '../specs/NativeBilling';
 import {
-  addTransactionListener,
   awaitStoreCall,
-  completeTransaction,
+  createSharedBilling,
   getOwnedTransactions,
-  getProducts,
-  getUnfinishedTransactions,
-  openSubscriptionManagement,
   requestPurchase,
 } from './storeCalls';
 
@@ -67,17 +63,13 @@ async function purchaseProduct(
 }
 
 export const googlePlayBilling: Billing = {
-  getProducts,
+  ...createSharedBilling(STORE),
   purchase: purchaseProduct,
   restore: () => getOwnedTransactions(STORE),
-  openManage: openSubscriptionManagement,
-  getUnfinishedTransactions: () => getUnfinishedTransactions(STORE),
   // The server's acknowledgement finishes a purchase. A pack stays owned, and so restorable.
   finishTransaction: async () => {},
   async getUnconsumedPacks() {
     const transactions = await getOwnedTransactions(STORE);
     return transactions.filter(transaction => transaction.productId === PACK_PRODUCT_ID);
   },
-  consumePack: completeTransaction,
-  addTransactionListener: listener => addTransactionListener(STORE, listener),
 };

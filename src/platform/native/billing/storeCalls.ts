@@ -1,5 +1,5 @@
 import { PRODUCT_IDS, type Product, type ProductId } from '../../../types';
-import type { BillingPurchaseResult, StoreTransaction } from '../../billing';
+import type { Billing, BillingPurchaseResult, StoreTransaction } from '../../billing';
 import { PlatformError } from '../../PlatformError';
 import { getNativeErrorCode } from '../nativeError';
 import NativeBilling, {
@@ -26,13 +26,13 @@ function isProductId(id: string): id is ProductId {
 }
 
 /** Keeps the paid purchases of products that this version knows. */
-export function toTransactions(store: Store, purchases: NativePurchase[]): StoreTransaction[] {
+function toTransactions(store: Store, purchases: NativePurchase[]): StoreTransaction[] {
   return purchases.flatMap(({ id, productId, token, state }) =>
     state === 'purchased' && isProductId(productId) ? [{ id, store, productId, token }] : [],
   );
 }
 
-export async function getProducts(): Promise<Product[]> {
+async function getProducts(): Promise<Product[]> {
   const products = await awaitStoreCall(NativeBilling.getProducts(PRODUCT_IDS));
   return PRODUCT_IDS.flatMap(id => {
     const product = products.find(candidate => candidate.id === id);
@@ -61,19 +61,11 @@ export async function getOwnedTransactions(store: Store): Promise<StoreTransacti
   return toTransactions(store, await awaitStoreCall(NativeBilling.getOwnedPurchases()));
 }
 
-export async function getUnfinishedTransactions(store: Store): Promise<StoreTransaction[]> {
-  return toTransactions(store, await awaitStoreCall(NativeBilling.getUnfinishedPurchases()));
-}
-
 export function completeTransaction(transaction: StoreTransaction): Promise<void> {
   return awaitStoreCall(NativeBilling.completePurchase(transaction.id));
 }
 
-export function openSubscriptionManagement(): Promise<void> {
-  return awaitStoreCall(NativeBilling.openSubscriptionManagement());
-}
-
-export function addTransactionListener(
+function addTransactionListener(
   store: Store,
   listener: (transaction: StoreTransaction) => void,
 ): () => void {
@@ -83,4 +75,16 @@ export function addTransactionListener(
   // StoreKit delivers unfinished transactions once a launch, so the subscription comes first.
   NativeBilling.observePurchases();
   return () => subscription.remove();
+}
+
+/** The `Billing` methods that are the same for both stores. */
+export function createSharedBilling(store: Store) {
+  return {
+    getProducts,
+    openManage: () => awaitStoreCall(NativeBilling.openSubscriptionManagement()),
+    getUnfinishedTransactions: async () =>
+      toTransactions(store, await awaitStoreCall(NativeBilling.getUnfinishedPurchases())),
+    consumePack: completeTransaction,
+    addTransactionListener: listener => addTransactionListener(store, listener),
+  } satisfies Partial<Billing>;
 }

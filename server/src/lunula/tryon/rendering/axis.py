@@ -9,6 +9,7 @@ from lunula.tryon.rendering.arrays import (
     FloatArray,
     blur_field,
     compute_gradient,
+    compute_magnitude,
     evaluate_gaussian,
     to_planar,
 )
@@ -72,7 +73,7 @@ def _measure_finger_edges(
     )
     brightness = to_planar(grid.sample_image(image)).sum(axis=0)
     gradient_x, gradient_y = compute_gradient(blur_field(brightness, 1.0))
-    magnitudes = np.hypot(gradient_x, gradient_y)
+    magnitudes = compute_magnitude(gradient_x, gradient_y)
     magnitudes *= evaluate_gaussian(np.abs(grid.x) / scale - 0.75, 0.3)
     edge_bins = np.rint((90 - np.degrees(np.arctan2(gradient_y, gradient_x))) % 180).astype(int)
 

@@ -4,7 +4,7 @@ import math
 
 import numpy as np
 
-from lunula.tryon.rendering.arrays import FloatArray, lerp, smoothstep
+from lunula.tryon.rendering.arrays import FloatArray, compute_magnitude, lerp, smoothstep
 from lunula.tryon.rendering.color import get_luminance, mix_pigments, parse_hex_color
 from lunula.tryon.rendering.lighting import SceneLight
 from lunula.tryon.rendering.surface import NailSurface
@@ -37,6 +37,6 @@ def compute_bare_albedo(
     surface: NailSurface, nail_bed: FloatArray, free_edge: FloatArray
 ) -> FloatArray:
     """Return the pink bed with its lunula and faint ridges, and keratin on `free_edge`."""
-    lunula = smoothstep(1.25, 0.75, np.hypot(surface.x / 0.33, (surface.y + 0.04) / 0.27))
+    lunula = smoothstep(1.25, 0.75, compute_magnitude(surface.x / 0.33, (surface.y + 0.04) / 0.27))
     ridges = 1 + 0.02 * surface.generate_noise(feature_length=1.0, feature_width=0.05)
     return lerp(nail_bed, KERATIN, np.maximum(0.4 * lunula, 0.85 * free_edge)) * ridges

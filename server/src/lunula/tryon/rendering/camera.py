@@ -7,7 +7,15 @@ import cv2
 import numpy as np
 
 from lunula.tryon.nail import RgbImage
-from lunula.tryon.rendering.arrays import FloatArray, blur_field, clamp, compute_gradient, to_uint8
+from lunula.tryon.rendering.arrays import (
+    FloatArray,
+    blur_field,
+    clamp,
+    compute_gradient,
+    compute_magnitude,
+    compute_quantile,
+    to_uint8,
+)
 from lunula.tryon.rendering.color import compute_luminance
 from lunula.tryon.rendering.finger import Finger
 from lunula.tryon.rendering.region import Region
@@ -52,8 +60,8 @@ def add_grain(image: RgbImage, camera: CameraResponse) -> RgbImage:
 
 def _measure_blur(luma: FloatArray) -> float:
     """Blur the strongest edges again: the sharper they were, the more gradient they lose."""
-    gradient = np.hypot(*compute_gradient(luma))
-    probe_gradient = np.hypot(*compute_gradient(blur_field(luma, PROBE_SIGMA)))
+    gradient = compute_magnitude(*compute_gradient(luma))
+    probe_gradient = compute_magnitude(*compute_gradient(blur_field(luma, PROBE_SIGMA)))
     is_edge = probe_gradient >= 0.85 * probe_gradient.max()
     ratio = float(gradient[is_edge].max() / (probe_gradient.max() + 1e-3))
     variance = PROBE_SIGMA**2 / max(ratio**2 - 1, 1e-3)
@@ -63,4 +71,4 @@ def _measure_blur(luma: FloatArray) -> float:
 def _measure_grain(luma: FloatArray) -> float:
     """Use a low quantile of the fine detail, which edges and skin texture do not reach."""
     residual = np.abs(luma - blur_field(luma, 1.2))
-    return 1.7 * float(np.quantile(residual[::2, ::2], 0.3))
+    return 1.7 * compute_quantile(residual[::2, ::2], 0.3)

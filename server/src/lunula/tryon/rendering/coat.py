@@ -22,9 +22,9 @@ class Coat:
     """The layers under the clear top coat. Each field broadcasts to (3, *surface.grid.shape)."""
 
     albedo: FloatArray
-    transmittance: FloatArray | float = 0.0
+    transmittance: FloatArray | None = None
     """The share of the background that shows through."""
-    metallic: FloatArray | float = 0.0
+    metallic: FloatArray | None = None
     """The strength and tint of a blurred reflection of the room."""
 
 

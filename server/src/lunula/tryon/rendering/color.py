@@ -37,7 +37,7 @@ def encode_srgb(linear: FloatArray) -> FloatArray:
     headroom = 1 - HIGHLIGHT_KNEE
     excess = np.maximum(linear - HIGHLIGHT_KNEE, 0)
     unit = np.clip(linear, 1e-6, HIGHLIGHT_KNEE) + headroom * excess / (excess + headroom)
-    power_segment = 1.055 * np.exp(np.log(unit) / 2.4) - 0.055
+    power_segment = 1.055 * cv2.pow(unit.reshape(3, -1), 1 / 2.4).reshape(unit.shape) - 0.055
     return to_float32(255 * np.where(unit <= 0.0031308, unit * 12.92, power_segment))
 
 

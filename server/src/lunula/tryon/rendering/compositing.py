@@ -5,12 +5,14 @@ from collections.abc import Sequence
 import cv2
 
 from lunula.tryon.nail import RgbImage
-from lunula.tryon.rendering.arrays import FloatArray, blur_field, blur_planes, to_float32
+from lunula.tryon.rendering.arrays import FloatArray, blur_field, blur_planes, clamp, to_float32
 from lunula.tryon.rendering.camera import CameraResponse, add_grain
 from lunula.tryon.rendering.color import encode_srgb
 from lunula.tryon.rendering.frame import NailGrid
 from lunula.tryon.rendering.region import Region
 from lunula.tryon.rendering.silhouette import Silhouette
+
+MAX_ALPHA_SAMPLE_COUNT = 500_000
 
 
 def sort_back_to_front(silhouettes: Sequence[Silhouette]) -> list[Silhouette]:
@@ -43,5 +45,6 @@ def composite_nail(
     # The blur is also the low-pass filter for resampling from the grid to the photo.
     encoded = blur_planes(encode_srgb(radiance), max(0.7 * camera.blur_sigma / grid.step, 0.55))
     color = add_grain(grid.project_planes(encoded, region), camera)
-    alpha = blur_field(region.rasterize_polygon(outline), camera.blur_sigma)
+    factor = int(clamp((MAX_ALPHA_SAMPLE_COUNT / (region.width * region.height)) ** 0.5, 3, 6))
+    alpha = blur_field(region.rasterize_polygon(outline, factor=factor), camera.blur_sigma)
     region.blend_pixels(image, color, alpha)

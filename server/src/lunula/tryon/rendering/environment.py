@@ -8,6 +8,7 @@ import numpy as np
 from lunula.tryon.rendering.arrays import (
     FloatArray,
     blur_field,
+    compute_magnitude,
     evaluate_gaussian,
     generate_noise,
     smoothstep,
@@ -15,7 +16,7 @@ from lunula.tryon.rendering.arrays import (
 )
 from lunula.tryon.rendering.lighting import SceneLight
 
-MAP_SIZE = 224
+MAP_SIZE = 192
 ROUGH_BLUR_SIGMA = 0.085 * MAP_SIZE / 2
 ROOM_SEED = 11
 
@@ -41,7 +42,9 @@ def build_environment(light: SceneLight) -> Environment:
     key_across, key_along = float(lateral @ key_normal), float(light.hand_axis @ key_normal)
 
     # Features are stretched along the fingers, like the reflections of door frames and curtains.
-    noise = generate_noise(np.random.default_rng(ROOM_SEED), across.shape, (30, 7))
+    noise = generate_noise(
+        np.random.default_rng(ROOM_SEED), across.shape, (0.134 * MAP_SIZE, 0.031 * MAP_SIZE)
+    )
     patches = sample_map(noise, np.stack([across, along]))
     sharp_map = (
         _draw_window(across - key_across, along - key_along, patches)
@@ -65,7 +68,9 @@ def _draw_panel(
     radius = 0.6 * min(half_size)
     excess_across = np.maximum(np.abs(across) - half_size[0] + radius, 0)
     excess_along = np.maximum(np.abs(along) - half_size[1] + radius, 0)
-    return smoothstep(radius + softness, radius - softness, np.hypot(excess_across, excess_along))
+    return smoothstep(
+        radius + softness, radius - softness, compute_magnitude(excess_across, excess_along)
+    )
 
 
 def _draw_window(across: FloatArray, along: FloatArray, patches: FloatArray) -> FloatArray:
@@ -85,5 +90,5 @@ def _draw_fill_light(across: FloatArray, along: FloatArray, patches: FloatArray)
 
 def _draw_room(across: FloatArray, along: FloatArray, patches: FloatArray) -> FloatArray:
     """Return faint furniture-like patches, except where the photographer blocks the room."""
-    room = smoothstep(0.17, 0.2, np.hypot(across + 0.06, 0.55 * along) + 0.02 * patches)
+    room = smoothstep(0.17, 0.2, compute_magnitude(across + 0.06, 0.55 * along) + 0.02 * patches)
     return to_float32(room * (0.0015 + 0.011 * smoothstep(0.2, 0.6, patches)))

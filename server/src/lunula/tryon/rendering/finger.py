@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+import cv2
 import numpy as np
 from numpy.typing import NDArray
 
@@ -12,22 +13,22 @@ from lunula.tryon.rendering.arrays import (
     FloatArray,
     blur_planes,
     clamp,
+    compute_quantile,
     to_planar,
 )
 from lunula.tryon.rendering.color import compute_luminance, compute_median_color, decode_srgb
 from lunula.tryon.rendering.fingertip import Fingertip, fit_fingertip
 from lunula.tryon.rendering.fitting import FittedNail
 from lunula.tryon.rendering.frame import NailGrid
-from lunula.tryon.rendering.polygons import offset_polygon
 from lunula.tryon.rendering.skin import SkinClassifier
 
-CELLS_PER_WIDTH = 24
+CELLS_PER_WIDTH = 20
 TYPICAL_BED_ASPECT = 1.45
 MIN_BED_ASPECT = 1.22
 MAX_BED_ASPECT = 1.85
 MAX_BARE_TIP = 0.08
 """The most skin beyond a bitten nail, in nail widths, that counts as nail bed."""
-BORDER_MARGINS = (0.05, 0.24)
+BORDER_MARGINS = (0.07, 0.26)
 """The band around the nail, in nail widths, that shows the finger's contour."""
 MAX_ROLL_RADIANS = 1.0
 
@@ -87,11 +88,9 @@ def _measure_finger(
 
     classifier = SkinClassifier(skin, background)
     skin_weight = classifier.classify_pixels(patch)
-    inner, outer = (
-        grid.rasterize_polygon(offset_polygon(nail.outline, margin * full_width)) > 0.5
-        for margin in BORDER_MARGINS
-    )
-    border = outer & ~inner
+    outside = (grid.rasterize_polygon(nail.outline) < 0.5).astype(np.uint8)
+    nail_distance = cv2.distanceTransform(outside, cv2.DIST_L2, cv2.DIST_MASK_3) / CELLS_PER_WIDTH
+    border = (nail_distance > BORDER_MARGINS[0]) & (nail_distance < BORDER_MARGINS[1])
     fingertip = _fit_fingertip(
         np.stack(np.broadcast_arrays(x, y))[:, border & (y > 0.4 * visible_bed)],
         skin_weight[border & (y > 0.4 * visible_bed)],
@@ -139,6 +138,7 @@ def _measure_shading_slope(
 ) -> float:
     """Compare the bands at `offset` on both sides of x = 0; medians ignore highlights."""
     left, right = (
-        np.median(log_luminance[rows & (np.abs(x - center) < 0.12)]) for center in (-offset, offset)
+        compute_quantile(log_luminance[rows & (np.abs(x - center) < 0.12)], 0.5)
+        for center in (-offset, offset)
     )
     return clamp((right - left) / (2 * offset), -2, 2)

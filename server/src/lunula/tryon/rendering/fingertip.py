@@ -8,8 +8,9 @@ from lunula.tryon.rendering.arrays import FloatArray, to_float32
 
 HALF_WIDTHS, ARC_LENGTHS = (
     to_float32(values.reshape(-1, 1))
-    for values in np.meshgrid(np.linspace(0.48, 0.84, 7), [0.5, 0.7, 0.95])
+    for values in np.meshgrid([0.18, 0.3, 0.42, 0.52, 0.59, 0.66, 0.74, 0.84], [0.5, 0.7, 0.95])
 )
+"""Candidate semi-axes. The narrow ones fit the nail's side of a finger in profile."""
 TYPICAL_HALF_WIDTH = 0.66
 TYPICAL_ARC_LENGTH = 0.65
 TIP_CANDIDATE_COUNT = 12

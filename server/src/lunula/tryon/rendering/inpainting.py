@@ -24,16 +24,17 @@ def interpolate_hole(planes: FloatArray, known: FloatArray) -> FloatArray:
     # The floor turns an image without known pixels into its mean instead of a division by 0.
     weight = known + 1e-6
     levels = [to_float32(cv2.merge([*(planes * weight), weight]))]
-    while min(levels[-1].shape[:2]) > 2:
+    while max(levels[-1].shape[:2]) > 3:
         levels.append(to_float32(cv2.pyrDown(levels[-1])))
-    coarsest = levels.pop()
-    filled = coarsest / coarsest[..., -1:]
+    coarsest = levels[-1].sum(axis=(0, 1))
+    filled = to_float32(coarsest / coarsest[-1]).reshape(1, 1, -1)
     for level in reversed(levels):
-        height, width = level.shape[:2]
         # A cell that is at least half known ignores the coarser level.
-        weighted = level / np.maximum(level[..., -1:], 0.5)
-        coarser = to_float32(cv2.pyrUp(filled, dstsize=(width, height)))
-        filled = weighted + coarser * (1 - weighted[..., -1:])
+        level_weight = cv2.merge([level[..., -1]] * level.shape[2])
+        coarser = to_float32(cv2.resize(filled, level.shape[1::-1]))
+        filled = level / np.maximum(level_weight, 0.5) + coarser * np.maximum(
+            1 - 2 * level_weight, 0
+        )
     return to_planar(filled[..., :-1])
 
 

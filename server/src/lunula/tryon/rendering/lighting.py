@@ -7,7 +7,14 @@ from dataclasses import dataclass
 import numpy as np
 
 from lunula.tryon.nail import RgbImage
-from lunula.tryon.rendering.arrays import FloatArray, clamp, lerp, smoothstep, to_float32
+from lunula.tryon.rendering.arrays import (
+    FloatArray,
+    clamp,
+    compute_quantile,
+    lerp,
+    smoothstep,
+    to_float32,
+)
 from lunula.tryon.rendering.color import (
     compute_luminance,
     compute_median_color,
@@ -61,7 +68,7 @@ def estimate_light(image: RgbImage, fingers: Sequence[Finger]) -> SceneLight:
     stride = max(max(image.shape[:2]) // THUMBNAIL_SIDE, 1)
     thumbnail = linearize_image(image[::stride, ::stride])
     luminance = compute_luminance(thumbnail)
-    scene_white = compute_median_color(thumbnail[:, luminance >= np.quantile(luminance, 0.94)])
+    scene_white = compute_median_color(thumbnail[:, luminance >= compute_quantile(luminance, 0.94)])
     skin_color = compute_median_color(np.hstack([finger.skin_color for finger in fingers]))
     nail_color = compute_median_color(np.hstack([finger.nail_color for finger in fingers]))
 

@@ -12,9 +12,9 @@ def compute_convex_hull(points: FloatArray) -> FloatArray:
 
 def resample_polygon(polygon: FloatArray, point_count: int) -> FloatArray:
     """Return `point_count` points at equal distances along `polygon`."""
-    closed = np.vstack([polygon, polygon[:1]])
-    distances = np.concatenate([[0], np.cumsum(np.hypot(*np.diff(closed, axis=0).T))])
-    targets = np.linspace(0, distances[-1], point_count, endpoint=False)
+    closed = np.concatenate([polygon, polygon[:1]])
+    distances = np.concatenate([[0], np.cumsum(np.hypot(*(closed[1:] - polygon).T))])
+    targets = np.arange(point_count) * (distances[-1] / point_count)
     return np.column_stack([np.interp(targets, distances, values) for values in closed.T])
 
 
@@ -27,13 +27,14 @@ def smooth_polygon(polygon: FloatArray, harmonic_count: float) -> FloatArray:
 
 def compute_normals(polygon: FloatArray) -> FloatArray:
     """Return outward unit normals."""
-    tangents = np.roll(polygon, -1, axis=0) - np.roll(polygon, 1, axis=0)
+    wrapped = np.concatenate([polygon[-1:], polygon, polygon[:1]])
+    tangents = wrapped[2:] - wrapped[:-2]
     orientation = np.sign(cv2.contourArea(to_float32(polygon), oriented=True))
-    normals = orientation * np.column_stack([tangents[:, 1], -tangents[:, 0]])
+    normals = tangents[:, ::-1] * (orientation, -orientation)
     return np.asarray(normals / (np.hypot(*normals.T)[:, None] + 1e-9))
 
 
-def offset_polygon(polygon: FloatArray, distance: float) -> FloatArray:
+def offset_polygon(polygon: FloatArray, distance: FloatArray | float) -> FloatArray:
     return polygon + compute_normals(polygon) * distance
 
 

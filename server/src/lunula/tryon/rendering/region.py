@@ -10,8 +10,6 @@ from lunula.tryon.nail import RgbImage
 from lunula.tryon.rendering.arrays import FloatArray, Shape, resize_field, to_float32, to_planar
 
 SUBPIXEL_BITS = 4
-MAX_SUPERSAMPLING = 4
-MAX_SUPERSAMPLED_PIXELS = 160_000
 
 
 @dataclass(frozen=True)
@@ -61,11 +59,11 @@ class Region:
         alpha = resize_field(alpha, self.shape)
         image[self.slices] = cv2.blendLinear(color, image[self.slices], alpha, 1 - alpha)
 
-    def rasterize_polygon(self, polygon: FloatArray, shape: Shape | None = None) -> FloatArray:
-        """Return the share of each cell that `polygon`, in image coordinates, covers."""
+    def rasterize_polygon(
+        self, polygon: FloatArray, shape: Shape | None = None, factor: int = 2
+    ) -> FloatArray:
+        """Return the share of each cell that `polygon` covers, supersampled by `factor`."""
         height, width = shape or self.shape
-        affordable_factor = math.isqrt(MAX_SUPERSAMPLED_PIXELS // (width * height))
-        factor = min(max(affordable_factor, 2), MAX_SUPERSAMPLING)
         samples = np.zeros((height * factor, width * factor), np.uint8)
         scale = (factor * width / self.width, factor * height / self.height)
         points = (polygon - (self.left, self.top) + 0.5) * scale - 0.5

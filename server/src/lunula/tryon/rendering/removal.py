@@ -23,10 +23,10 @@ from lunula.tryon.rendering.region import Region
 from lunula.tryon.rendering.silhouette import Silhouette
 from lunula.tryon.rendering.skin import compute_color_distance
 
-MAX_CELLS_PER_WIDTH = 48
-BARE_MARGIN = 0.04
-POLISH_MARGIN = 0.085
-"""Margins of the hole in nail widths. Polish is often smudged and tints the skin around it."""
+MAX_CELLS_PER_WIDTH = 40
+NARROW_MARGIN = 0.04
+WIDE_MARGIN = 0.085
+"""In nail widths. The wide margin is for polish, which smudges, and for the pale free edge."""
 MIN_CLONED_AREA = 0.06
 """In square nail widths. A smaller patch of background passes without texture."""
 SEARCH_RADIUS = 1.7
@@ -46,9 +46,10 @@ def remove_old_nails(image: RgbImage, silhouettes: Sequence[Silhouette]) -> None
 
 def _compute_hole_outline(finger: Finger) -> FloatArray:
     contrast = compute_color_distance(encode_srgb(finger.nail_color), finger.classifier.skin)
-    margin = lerp(BARE_MARGIN, POLISH_MARGIN, smoothstep(25, 50, contrast)).item()
+    margin = lerp(NARROW_MARGIN, WIDE_MARGIN, smoothstep(25, 50, contrast)).item()
     hull = resample_polygon(compute_convex_hull(finger.nail.detected_outline), 96)
-    return offset_polygon(hull, margin * finger.full_width + 1.2)
+    distal = smoothstep(0.6, 0.9, finger.nail.frame.to_local(hull)[:, 1:] / finger.nail.length)
+    return offset_polygon(hull, lerp(margin, WIDE_MARGIN, distal) * finger.full_width + 1.2)
 
 
 def _remove_old_nail(

@@ -2,9 +2,9 @@
 
 import numpy as np
 
-from lunula.tryon.rendering.arrays import FloatArray, smoothstep, to_float32
+from lunula.tryon.rendering.arrays import FloatArray, compute_quantile, smoothstep, to_float32
 from lunula.tryon.rendering.coat import Coat
-from lunula.tryon.rendering.color import create_color, normalize_brightness
+from lunula.tryon.rendering.color import create_color, create_pastel
 from lunula.tryon.rendering.environment import Environment, sample_map
 from lunula.tryon.rendering.finger import Finger
 from lunula.tryon.rendering.lighting import SceneLight
@@ -26,17 +26,19 @@ def shade_nail(
 ) -> FloatArray:
     """Return the nail's radiance; `backdrop` is the radiance behind it, on the same grid."""
     irradiance = light.get_irradiance(finger)
-    on_bed = smoothstep(surface.bed_length, 0.7 * surface.bed_length, surface.y)
+    on_bed = smoothstep(1.05 * surface.bed_length, 0.55 * surface.bed_length, surface.y)
     diffuse = _compute_diffuse(surface, finger, light) * _compute_occlusion(surface, on_bed)
     diffuse *= _compute_diffuse_gain(surface, diffuse)
 
     # Light in the shade has scattered in the pigment and bounced off the skin, and both tint it.
     shade = np.clip(0.92 - diffuse, 0, 1)
-    bounce = normalize_brightness(finger.skin_color) * (shade * (0.36 + 0.3 * on_bed))
+    bounce = create_pastel(finger.skin_color, 0.6, 1.0) * (shade * (0.36 + 0.2 * on_bed))
     albedo = coat.albedo * (1 - 1.25 * shade * (1 - np.sqrt(coat.albedo)))
     radiance = albedo * irradiance * (diffuse + bounce)
-    radiance += coat.transmittance * backdrop
-    radiance += coat.metallic * irradiance * sample_map(environment.rough_map, surface.normal)
+    if coat.transmittance is not None:
+        radiance += coat.transmittance * backdrop
+    if coat.metallic is not None:
+        radiance += coat.metallic * irradiance * sample_map(environment.rough_map, surface.normal)
 
     grazing = 1 - surface.normal[2]
     radiance += 0.3 * grazing * grazing * grazing * (backdrop - radiance)
@@ -60,8 +62,8 @@ def _compute_diffuse_gain(surface: NailSurface, diffuse: FloatArray) -> float:
     """Return the factor that makes the nail's median colour the swatch."""
     interior = diffuse[surface.edge_distance >= 0.05 * surface.edge_distance.max()]
     # Under hard side light the lit half shows the swatch, and the rest falls below it.
-    median, lit = np.quantile(interior[::7], [0.5, 0.85]).tolist()
-    return float(min(MEDIAN_DIFFUSE / median, MAX_LIT_DIFFUSE / lit))
+    median, lit = (compute_quantile(interior[::7], fraction) for fraction in (0.5, 0.85))
+    return min(MEDIAN_DIFFUSE / median, MAX_LIT_DIFFUSE / lit)
 
 
 def _compute_occlusion(surface: NailSurface, on_bed: FloatArray) -> FloatArray:

@@ -13,7 +13,7 @@ from lunula.tryon.rendering.lighting import SceneLight
 from lunula.tryon.rendering.region import Region
 from lunula.tryon.rendering.silhouette import Silhouette
 
-CELLS_PER_WIDTH = 32
+CELLS_PER_WIDTH = 28
 CONTACT_SIGMA = 0.028
 OVERLAP_SIGMA = 0.07
 CAST_SIGMA = 0.14
@@ -21,7 +21,7 @@ CAST_SIGMA = 0.14
 CONTACT_ABSORPTION = create_color(0.3, 0.48, 0.52)
 """Skin scatters red light furthest, so a shadow on it is warm."""
 OVERLAP_ABSORPTION = 0.5
-CAST_ABSORPTION = 0.11
+CAST_ABSORPTION = 0.14
 SKIN_CAST_ABSORPTION = create_color(0.26, 0.34, 0.35)
 """Skin behind a nail, such as the palm, is close to it and receives a deeper shadow."""
 
@@ -33,7 +33,7 @@ def draw_shadows(
     finger = silhouette.finger
     frame, width = finger.nail.frame, finger.full_width
     away_from_light = -(frame.basis @ light.direction[:2]) * width
-    cast_outline = silhouette.outline + 0.42 * away_from_light
+    cast_outline = silhouette.outline + 0.52 * away_from_light
     contact_outline = silhouette.outline + 0.04 * away_from_light
 
     points = np.vstack([cast_outline, contact_outline])

@@ -60,7 +60,7 @@ class ShapeProfile:
 
 SHAPE_PROFILES = {
     NailShape.OVAL: ShapeProfile(0.88, 2.0, 0.55, 0.58, 2.1, 0.5),
-    NailShape.ALMOND: ShapeProfile(0.66, 2.0, 0.95, 1.0, 2.3, 0.53, 0.28),
+    NailShape.ALMOND: ShapeProfile(0.64, 2.0, 0.95, 1.7, 2.4, 0.51, 0.28),
     NailShape.STILETTO: ShapeProfile(0.07, 1.4, 0.85, 0.06, 2.0, 0.5, 0.36),
     NailShape.SQUOVAL: ShapeProfile(0.95, 2.0, 0.4, 0.27, 3.0, 0.3),
     NailShape.COFFIN: ShapeProfile(0.56, 1.35, 0.75, 0.06, 3.5, 0.28, 0.28),

@@ -18,11 +18,11 @@ from lunula.tryon.rendering.frame import NailGrid
 from lunula.tryon.rendering.lighting import SceneLight
 from lunula.tryon.rendering.silhouette import Silhouette
 
-SUPERSAMPLING = 1.5
-MIN_CELLS_PER_WIDTH = 40
+SUPERSAMPLING = 1.1
+MIN_CELLS_PER_WIDTH = 48
 MAX_CELLS_PER_WIDTH = 128
 MAX_CELL_COUNT = 40_000
-GRID_MARGIN = 0.1
+GRID_MARGIN = 0.09
 
 
 @dataclass(frozen=True, eq=False)
@@ -129,7 +129,7 @@ def _compute_longitudinal_slope(y: FloatArray, length: float) -> FloatArray:
 def _compute_pitch(grid: NailGrid, light: SceneLight) -> float:
     """Return the least pitch at which the nail shows the key light; the true one is unknown."""
     required_slope = float(light.mirror_normal @ grid.frame.axis)
-    return required_slope - clamp(required_slope, -0.12, 0.04)
+    return required_slope - clamp(required_slope, -0.07, 0.04)
 
 
 def _compute_bevel_slopes(

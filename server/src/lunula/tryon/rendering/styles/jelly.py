@@ -18,7 +18,7 @@ def create_coat(surface: NailSurface, palette: Palette) -> Coat:
     thickness = 0.66 + 0.5 * smoothstep(0.24, 0.0, surface.edge_distance) - 0.12 * free_edge
     thickness *= 0.72 + 0.28 * smoothstep(0.0, 0.5, surface.y)
     tint = np.exp(np.log(dye) * thickness)
-    bare_albedo = compute_bare_albedo(surface, lerp(palette.nail_bed, 0.85, 0.25), free_edge)
+    bare_albedo = compute_bare_albedo(surface, lerp(palette.nail_bed, 0.85, 0.32), free_edge)
     return Coat(
         albedo=tint * bare_albedo * (1.0 - 0.3 * free_edge),
         transmittance=0.55 * tint * free_edge,

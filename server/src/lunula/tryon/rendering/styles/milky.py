@@ -3,13 +3,17 @@
 from lunula.tryon.rendering.arrays import lerp, smoothstep
 from lunula.tryon.rendering.bare_nail import compute_bare_albedo, compute_free_edge
 from lunula.tryon.rendering.coat import Coat, Palette
-from lunula.tryon.rendering.color import create_pastel, mix_pigments
+from lunula.tryon.rendering.color import create_pastel, get_luminance, mix_pigments
 from lunula.tryon.rendering.surface import NailSurface
 
 
 def create_coat(surface: NailSurface, palette: Palette) -> Coat:
     free_edge = compute_free_edge(surface, softness=0.2)
-    pastel = create_pastel(palette.polish, 0.42, 0.45 + 0.5 * palette.polish.max().item() ** 0.5)
+    # A pale colour is already whitened, and keeps most of its saturation.
+    saturation = 0.42 + 0.55 * get_luminance(palette.polish)
+    pastel = create_pastel(
+        palette.polish, saturation, 0.47 + 0.5 * palette.polish.max().item() ** 0.5
+    )
     wash = mix_pigments(pastel, palette.polish, 0.18)
     thickness = smoothstep(-0.04, 0.16, surface.edge_distance) * smoothstep(-0.5, 0.6, surface.y)
     bare_albedo = compute_bare_albedo(surface, palette.nail_bed, free_edge)

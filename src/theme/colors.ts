@@ -40,7 +40,7 @@ export interface Gradient {
 }
 
 const HORIZONTAL = { start: { x: 0, y: 0.5 }, end: { x: 1, y: 0.5 } };
-const VERTICAL = { start: { x: 0.5, y: 0 }, end: { x: 0.5, y: 1 } };
+
 const DIAGONAL = { start: { x: 0.15, y: 0 }, end: { x: 0.85, y: 1 } };
 
 export const gradients = {
@@ -48,7 +48,7 @@ export const gradients = {
   panel: { colors: ['#23083F', '#3A0768'], ...DIAGONAL },
   primary: { colors: [colors.accent, '#B8309F'], ...HORIZONTAL },
   danger: { colors: ['#B3174A', '#CF2A4B'], ...HORIZONTAL },
-  statusBarShade: { colors: ['rgba(0, 0, 0, 0.45)', 'rgba(0, 0, 0, 0)'], ...VERTICAL },
+
   tile: { colors: [colors.paper, '#EFDFD5'], ...DIAGONAL },
   gloss: {
     colors: ['rgba(255, 255, 255, 0)', colors.gloss, 'rgba(255, 255, 255, 0)'],
@@ -66,6 +66,7 @@ export type GradientName = keyof typeof gradients;
 export const shadows = {
   button: '0 8px 20px rgba(184, 48, 159, 0.35)',
   glow: '0 0 32px rgba(142, 45, 226, 0.5)',
+  card: '0 18px 28px rgba(142, 45, 226, 0.3)',
   selection: '0 0 14px rgba(255, 163, 230, 0.5)',
   floating: '0 4px 14px rgba(18, 3, 36, 0.35)',
 } as const;

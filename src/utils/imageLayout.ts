@@ -1,14 +1,13 @@
 import type { Point, Rectangle, Size } from '../types';
 
-/** The margin kept around a focus region, as a fraction of its longer side. */
-const FOCUS_MARGIN_RATIO = 0.07;
+const DEFAULT_MARGIN_RATIO = 0.06;
 
 function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
-function addMargin(focus: Rectangle, image: Size): Rectangle {
-  const margin = Math.max(focus.width, focus.height) * FOCUS_MARGIN_RATIO;
+function addMargin(focus: Rectangle, image: Size, marginRatio: number): Rectangle {
+  const margin = Math.max(focus.width, focus.height) * marginRatio;
   const left = Math.max(focus.left - margin, 0);
   const top = Math.max(focus.top - margin, 0);
   return {
@@ -32,6 +31,8 @@ interface ImageLayoutOptions {
   viewport: Size;
   /** How far to zoom in on `focus`, relative to the scale that just covers the viewport. */
   maxZoom?: number;
+  /** The margin kept around `focus`, as a fraction of its longer side. */
+  marginRatio?: number;
 }
 
 /** Where to draw an image so that it covers the viewport, unless that would crop `focus`. */
@@ -40,8 +41,9 @@ export function getImageLayout({
   focus,
   viewport,
   maxZoom = 1,
+  marginRatio = DEFAULT_MARGIN_RATIO,
 }: ImageLayoutOptions): Rectangle {
-  const region = focus ? addMargin(focus, image) : { left: 0, top: 0, ...image };
+  const region = focus ? addMargin(focus, image, marginRatio) : { left: 0, top: 0, ...image };
   const coverScale = Math.max(viewport.width / image.width, viewport.height / image.height);
   const focusScale = Math.min(viewport.width / region.width, viewport.height / region.height);
   const scale = Math.min(focusScale, coverScale * maxZoom);

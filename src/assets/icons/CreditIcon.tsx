@@ -7,7 +7,7 @@ import { ICON_PATHS } from './iconPaths';
 export function CreditIcon({ size }: { size: number }) {
   const gradientId = useId();
   return (
-    <Svg width={size} height={size} viewBox="-3 -3 30 30" aria-hidden>
+    <Svg aria-hidden width={size} height={size} viewBox="-3 -3 30 30">
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
           <Stop offset={0} stopColor="#FFF0B8" />

@@ -13,7 +13,7 @@ interface IconProps {
 
 export function Icon({ name, size = 22, color = 'text', strokeWidth = 1.9, isFilled }: IconProps) {
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
       <Path
         d={ICON_PATHS[name]}
         fill={isFilled ? colors[color] : 'none'}

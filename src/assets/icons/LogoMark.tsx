@@ -9,7 +9,7 @@ const ASPECT_RATIO = 0.6;
 export function LogoMark({ height }: { height: number }) {
   const gradientId = useId();
   return (
-    <Svg width={height * ASPECT_RATIO} height={height} viewBox="0 0 60 100" aria-hidden>
+    <Svg aria-hidden width={height * ASPECT_RATIO} height={height} viewBox="0 0 60 100">
       <Defs>
         <LinearGradient id={gradientId} x1="0.2" y1="0" x2="0.8" y2="1">
           <Stop offset={0} stopColor="#FFB3DE" />

@@ -26,7 +26,7 @@ const STAR_TRANSFORMS = [
 /** One polished nail between two bare ones. Fills its parent. */
 export function EmptyIllustration() {
   return (
-    <Svg width="100%" height="100%" viewBox="-190 -280 380 380" aria-hidden>
+    <Svg aria-hidden width="100%" height="100%" viewBox="-190 -280 380 380">
       {BARE_NAIL_TRANSFORMS.map(transform => (
         <Path
           key={transform}

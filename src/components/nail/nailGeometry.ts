@@ -6,11 +6,11 @@ const HALF_WIDTH = 50;
 const CUTICLE_CURVE_HEIGHT = 42;
 const SAMPLES_PER_CURVE = 14;
 
-const BED_LENGTHS: Record<PhotoKind, number> = { hand: 112, foot: 90 };
+const BED_LENGTHS: Record<PhotoKind, number> = { hand: 124, foot: 96 };
 
 /** The free edge as a fraction of the bed length. */
 const FREE_EDGE_RATIOS: Record<PhotoKind, Record<NailLength, number>> = {
-  hand: { short: 0.2, medium: 0.5, long: 0.85, xlong: 1.2 },
+  hand: { short: 0.15, medium: 0.5, long: 0.8, xlong: 1.15 },
   foot: { short: 0.04, medium: 0.16, long: 0.3, xlong: 0.46 },
 };
 

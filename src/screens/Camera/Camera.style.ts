@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
@@ -13,10 +13,12 @@ export const styles = StyleSheet.create({
   },
   guide: { position: 'absolute', inset: spacing.lg, pointerEvents: 'none' },
   photo: { position: 'absolute', inset: 0, backgroundColor: colors.black },
+  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
+  torch: { width: sizes.touchTarget },
   shutter: {
     width: 76,
     height: 76,
-    alignSelf: 'center',
+
     padding: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 3,

@@ -38,6 +38,8 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
   const [status, setStatus] = useState<CameraStatus>('starting');
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  // Most people hold the phone in their right hand.
+  const [isLeftSide, setIsLeftSide] = useState(true);
   const [photoUri, setPhotoUri] = useState<string | null>(null);
   const isLive = photoUri === null;
   const isImporting = activeSource !== null;
@@ -85,16 +87,10 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
   return (
     <View style={styles.screen}>
       <ContentColumn style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-        <ScreenHeader backIcon="close" title={t(`kinds.${kind}`)}>
-          {hasTorch && isLive && (
-            <IconButton
-              icon="torch"
-              label={t('camera.torch')}
-              isOn={isTorchOn}
-              onPress={() => setIsTorchOn(!isTorchOn)}
-            />
-          )}
-        </ScreenHeader>
+        <ScreenHeader
+          backIcon="close"
+          title={t(`camera.${isLeftSide ? 'left' : 'right'}.${kind}`)}
+        />
       </ContentColumn>
       <View style={styles.viewfinder}>
         <CameraView
@@ -113,7 +109,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
         />
         {isLive ? (
           <View style={styles.guide}>
-            <GuideIllustration kind={kind} isOverlay />
+            <GuideIllustration kind={kind} isOverlay isMirrored={isLeftSide} />
           </View>
         ) : (
           <Image source={{ uri: photoUri }} resizeMode="contain" style={styles.photo} />
@@ -124,14 +120,31 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
           {isLive ? t(`camera.guide.${kind}`) : t('camera.review')}
         </AppText>
         {isLive ? (
-          <AnimatedPressable
-            aria-label={t('camera.takePhoto')}
-            disabled={status !== 'ready'}
-            onPress={takePhoto}
-            style={styles.shutter}
-          >
-            <View style={styles.shutterDisc} />
-          </AnimatedPressable>
+          <View style={styles.controls}>
+            <IconButton
+              icon="compare"
+              label={t('camera.flipGuide')}
+              onPress={() => setIsLeftSide(!isLeftSide)}
+            />
+            <AnimatedPressable
+              aria-label={t('camera.takePhoto')}
+              disabled={status !== 'ready'}
+              onPress={takePhoto}
+              style={styles.shutter}
+            >
+              <View style={styles.shutterDisc} />
+            </AnimatedPressable>
+            <View style={styles.torch}>
+              {hasTorch && (
+                <IconButton
+                  icon="torch"
+                  label={t('camera.torch')}
+                  isOn={isTorchOn}
+                  onPress={() => setIsTorchOn(!isTorchOn)}
+                />
+              )}
+            </View>
+          </View>
         ) : (
           <View style={styles.reviewActions}>
             <Button

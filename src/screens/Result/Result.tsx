@@ -6,7 +6,7 @@ import { StoreButton } from '../../components/design/StoreButton/StoreButton';
 import { Button } from '../../components/ui/Button/Button';
 import { ContentColumn } from '../../components/ui/ContentColumn/ContentColumn';
 import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
-import { GradientFill } from '../../components/ui/GradientFill/GradientFill';
+
 import { IconButton } from '../../components/ui/IconButton/IconButton';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader/ScreenHeader';
@@ -57,8 +57,8 @@ function ResultContent({ design }: { design: Design }) {
     return <MissingResult design={design} />;
   }
   return (
-    <View style={styles.screen}>
-      <ContentColumn style={[styles.header, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <ContentColumn style={[styles.header, { top: insets.top + spacing.md }]}>
         <ScreenHeader isOverPhoto>
           <StoreButton />
           <IconButton
@@ -71,9 +71,7 @@ function ResultContent({ design }: { design: Design }) {
         </ScreenHeader>
       </ContentColumn>
       <ResultViewer photo={photo} result={design.result} />
-      <View style={[styles.statusBarShade, { height: insets.top * 1.3 }]}>
-        <GradientFill name="statusBarShade" />
-      </View>
+
       <ScrollView bounces={false} style={styles.actions}>
         <ResultActions design={design} />
       </ScrollView>

@@ -4,10 +4,10 @@ import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-n
 import { useFileSource } from '../../../hooks/useFileSource';
 import type { Rectangle, Size } from '../../../types';
 import { getImageLayout } from '../../../utils/imageLayout';
+import { BlurredBackdrop } from '../BlurredBackdrop/BlurredBackdrop';
 import { styles } from './FramedImage.style';
 
-const DEFAULT_MAX_ZOOM = 3;
-const BACKDROP_BLUR_RADIUS = 24;
+const MAX_ZOOM = 3;
 
 interface FramedImageProps {
   fileName: string;
@@ -15,10 +15,10 @@ interface FramedImageProps {
   /** The region to crop to, in pixels of `imageSize`. */
   focus?: Rectangle;
   size: Size;
-  maxZoom?: number;
+
   style?: StyleProp<ViewStyle>;
   /** Drawn over the image, in the image's own bounds. */
-  children?: ReactNode;
+  renderOverlay?: (layout: Rectangle) => ReactNode;
 }
 
 /** A stored image cropped to `focus`. A blurred copy fills any area that it leaves uncovered. */
@@ -27,21 +27,18 @@ export function FramedImage({
   imageSize,
   focus,
   size,
-  maxZoom = DEFAULT_MAX_ZOOM,
   style,
-  children,
+  renderOverlay,
 }: FramedImageProps) {
   const source = useFileSource(fileName);
-  const layout = getImageLayout({ image: imageSize, focus, viewport: size, maxZoom });
+  const layout = getImageLayout({ image: imageSize, focus, viewport: size, maxZoom: MAX_ZOOM });
   const isLetterboxed = layout.left > 0 || layout.top > 0;
   return (
     <View style={[styles.frame, size, style]}>
-      {isLetterboxed && (
-        <Image source={source} blurRadius={BACKDROP_BLUR_RADIUS} style={StyleSheet.absoluteFill} />
-      )}
+      {isLetterboxed && <BlurredBackdrop fileName={fileName} />}
       <View style={[styles.content, layout]}>
         <Image source={source} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />
-        {children}
+        {renderOverlay?.(layout)}
       </View>
     </View>
   );

@@ -54,7 +54,7 @@ function renderStyleDetail(style: NailStyle, geometry: NailGeometry) {
     case 'french':
       return <Path d={createTipPath(geometry, 16 + freeEdgeLength * 0.5)} fill={colors.white} />;
     case 'micro_french':
-      return <Path d={createTipPath(geometry, 8 + freeEdgeLength * 0.06)} fill={colors.white} />;
+      return <Path d={createTipPath(geometry, 10 + freeEdgeLength * 0.1)} fill={colors.white} />;
     case 'jelly':
       return (
         <Path d={createTipPath(geometry, 8 + freeEdgeLength)} fill={colors.white} opacity={0.22} />

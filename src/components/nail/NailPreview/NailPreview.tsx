@@ -15,23 +15,23 @@ interface NailLayout {
 const SINGLE: NailLayout = { halfWidth: 50, transforms: ['translate(0 0)'] };
 
 const TRIO: NailLayout = {
-  halfWidth: 200,
+  halfWidth: 180,
   transforms: [
-    'translate(-118 0) rotate(-12) scale(0.94)',
+    'translate(-112 0) rotate(-10) scale(0.94)',
     'translate(0 -6)',
-    'translate(118 0) rotate(12) scale(0.94)',
+    'translate(112 0) rotate(10) scale(0.94)',
   ],
 };
 
 const FULL_SETS: Record<PhotoKind, NailLayout> = {
   hand: {
-    halfWidth: 300,
+    halfWidth: 282,
     transforms: [
-      'translate(-226 6) rotate(-8) scale(1.06 0.94)',
-      'translate(-106 -4) rotate(-3) scale(0.94)',
+      'translate(-220 6) rotate(-7) scale(1.04 0.96)',
+      'translate(-103 -4) rotate(-3) scale(0.94)',
       'translate(8 -8)',
-      'translate(122 -4) rotate(4) scale(0.94)',
-      'translate(226 6) rotate(10) scale(0.78)',
+      'translate(118 -4) rotate(4) scale(0.94)',
+      'translate(220 6) rotate(10) scale(0.78)',
     ],
   },
   foot: {
@@ -67,10 +67,10 @@ export const NailPreview = memo(function NailPreviewComponent({
   const top = getNailHeight(kind, referenceLength ?? options.length) + MARGIN;
   return (
     <Svg
+      aria-hidden
       width="100%"
       height={height}
       viewBox={`${-halfWidth} ${-top} ${2 * halfWidth} ${top + MARGIN + 4}`}
-      aria-hidden
     >
       <NailGroup kind={kind} options={options} transforms={layout.transforms} />
     </Svg>

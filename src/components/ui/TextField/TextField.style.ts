@@ -22,7 +22,7 @@ export const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   multiline: {
-    minHeight: 84,
+    minHeight: 64,
     maxHeight: 150,
     paddingTop: spacing.md,
     paddingBottom: 0,

@@ -19,14 +19,14 @@ import { styles } from './StepOptions.style';
 const COLOR_TABS: readonly ColorTab[] = ['trend', ...COLOR_FAMILIES];
 const LARGE_TEXT_COLUMN_COUNT = 2;
 /** A toenail is about as wide as it is long, so it is drawn lower to fit a tile. */
-const TOENAIL_HEIGHT_RATIO = 0.8;
+const TOENAIL_HEIGHT_RATIO = 0.84;
 
 const GRIDS: Record<
   OptionField,
   { columnCount: number; nailHeight: number; compactNailHeight: number }
 > = {
   color: { columnCount: 4, nailHeight: 70, compactNailHeight: 52 },
-  shape: { columnCount: 3, nailHeight: 124, compactNailHeight: 60 },
+  shape: { columnCount: 3, nailHeight: 136, compactNailHeight: 60 },
   length: { columnCount: 2, nailHeight: 132, compactNailHeight: 60 },
   style: { columnCount: 3, nailHeight: 84, compactNailHeight: 56 },
 };

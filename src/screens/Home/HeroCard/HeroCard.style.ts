@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
-  card: { borderRadius: radii.card, backgroundColor: colors.card, boxShadow: shadows.glow },
+  card: { borderRadius: radii.card, backgroundColor: colors.card, boxShadow: shadows.card },
   image: {
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { BeforeAfterSlider } from '../../../components/design/BeforeAfterSlider/BeforeAfterSlider';
+import { BlurredBackdrop } from '../../../components/design/BlurredBackdrop/BlurredBackdrop';
 import { useElementSize } from '../../../hooks/useElementSize';
 import { useFileSource } from '../../../hooks/useFileSource';
 import { useIsFileMissing } from '../../../hooks/useIsFileMissing';
@@ -10,7 +11,7 @@ import type { DesignResult, Photo, Size } from '../../../types';
 import { getImageLayout } from '../../../utils/imageLayout';
 import { styles } from './ResultViewer.style';
 
-const BACKDROP_BLUR_RADIUS = 24;
+const NAIL_MARGIN_RATIO = 0.015;
 
 interface ResultViewerProps {
   photo: Photo;
@@ -23,11 +24,16 @@ export function ResultViewer({ photo, result }: ResultViewerProps) {
   const [viewport, handleLayout] = useElementSize();
   const beforeSource = useFileSource(photo.fileName);
   const afterSource = useFileSource(result.fileName);
-  const backdropSource = useFileSource(photo.thumbnailFileName);
+
   const isPhotoMissing = useIsFileMissing(photo.fileName);
 
   function renderImages(size: Size) {
-    const imageLayout = getImageLayout({ image: photo, focus: result.nailBounds, viewport: size });
+    const imageLayout = getImageLayout({
+      image: photo,
+      focus: result.nailBounds,
+      viewport: size,
+      marginRatio: NAIL_MARGIN_RATIO,
+    });
     return isPhotoMissing ? (
       <Image source={afterSource} style={[styles.image, imageLayout]} />
     ) : (
@@ -45,11 +51,7 @@ export function ResultViewer({ photo, result }: ResultViewerProps) {
 
   return (
     <View testID="result-viewer" onLayout={handleLayout} style={styles.viewer}>
-      <Image
-        source={backdropSource}
-        blurRadius={BACKDROP_BLUR_RADIUS}
-        style={StyleSheet.absoluteFill}
-      />
+      <BlurredBackdrop fileName={photo.thumbnailFileName} />
       <View style={StyleSheet.absoluteFill}>{viewport && renderImages(viewport)}</View>
     </View>
   );

@@ -6,6 +6,14 @@ export const styles = StyleSheet.create({
   // The corners are rounded outside the captured view, because a JPEG has no transparency.
   frame: { borderRadius: radii.dialog, overflow: 'hidden' },
   card: { padding: spacing.sm, backgroundColor: colors.paper },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.sm,
+  },
   body: { paddingHorizontal: 10 },
   colorRow: {
     flexDirection: 'row',
@@ -28,13 +36,4 @@ export const styles = StyleSheet.create({
   section: { paddingVertical: 10, borderTopWidth: 1, borderColor: colors.paperBorder },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
   detail: { flexGrow: 1, maxWidth: '100%' },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
-  },
-  brief: { flexGrow: 1, fontSize: 14, lineHeight: 20 },
 });

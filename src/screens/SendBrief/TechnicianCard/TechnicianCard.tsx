@@ -15,7 +15,7 @@ import type { Design } from '../../../types';
 import { styles } from './TechnicianCard.style';
 
 const DETAIL_FIELDS = ['shape', 'length', 'style'] as const;
-const IMAGE_ASPECT_RATIO = 1.36;
+const IMAGE_ASPECT_RATIO = 1.46;
 const BEFORE_IMAGE_SIZE = { width: 52, height: 52 };
 
 interface TechnicianCardProps {
@@ -35,6 +35,12 @@ export function TechnicianCard({ ref, design, brief }: TechnicianCardProps) {
   return (
     <View style={styles.frame}>
       <View ref={ref} collapsable={false} style={styles.card}>
+        <View style={styles.header}>
+          <AppText variant="section" color="inkSecondary">
+            {t(`brief.services.${kind}`)}
+          </AppText>
+          <Wordmark isOnPaper />
+        </View>
         {photo && result && (
           <FramedImage
             fileName={result.fileName}
@@ -53,7 +59,7 @@ export function TechnicianCard({ ref, design, brief }: TechnicianCardProps) {
                 {formatOption(design, 'color')}
               </AppText>
               <AppText variant="label" color="inkSecondary">
-                {t(`brief.services.${kind}`)} · {getNailColor(colorId).hex}
+                {getNailColor(colorId).hex}
               </AppText>
             </View>
             {photo && (
@@ -88,12 +94,11 @@ export function TechnicianCard({ ref, design, brief }: TechnicianCardProps) {
               </View>
             ))}
           </View>
-          <View style={[styles.section, styles.footer]}>
-            <AppText variant="caption" color="ink" style={styles.brief}>
-              {brief}
-            </AppText>
-            <Wordmark isOnPaper />
-          </View>
+          {brief.trim() !== '' && (
+            <View style={styles.section}>
+              <AppText color="ink">{brief}</AppText>
+            </View>
+          )}
         </View>
       </View>
     </View>

@@ -36,7 +36,7 @@ export function StoreBanner({ title }: { title: string }) {
   return (
     <FadeInView>
       <Tile style={styles.banner}>
-        <Svg width="100%" height={isCompact ? 48 : 74} viewBox="-410 -220 820 264" aria-hidden>
+        <Svg aria-hidden width="100%" height={isCompact ? 48 : 98} viewBox="-410 -238 820 282">
           {NAILS.map(({ options, transform }) => (
             <NailGroup key={transform} kind="hand" options={options} transforms={[transform]} />
           ))}

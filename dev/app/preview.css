@@ -22,6 +22,11 @@ body {
   display: flex;
 }
 
+/* As on a phone, an SVG paints over an absolutely positioned sibling that comes before it. */
+svg {
+  position: relative;
+}
+
 .system-dialog {
   background: #f2f2f7;
   border: 0;

@@ -18,6 +18,7 @@ export type DesignChoices = Partial<typeof DEFAULT_CHOICES>;
 interface LaunchOptions {
   ledger?: Ledger;
   model?: ModelScenario;
+  fontScale?: number;
   insets?: { top: number; bottom: number };
 }
 
@@ -26,8 +27,13 @@ export class AppDriver {
   constructor(readonly page: Page) {}
 
   /** Opens Home on a fresh installation, with the user created and the ledger in the cache. */
-  async launch({ ledger, model, insets = { top: 0, bottom: 0 } }: LaunchOptions = {}) {
-    const query = `frame=off&insetTop=${insets.top}&insetBottom=${insets.bottom}`;
+  async launch({
+    ledger,
+    model,
+    insets = { top: 0, bottom: 0 },
+    fontScale = 1,
+  }: LaunchOptions = {}) {
+    const query = `frame=off&insetTop=${insets.top}&insetBottom=${insets.bottom}&fontScale=${fontScale}`;
     await this.page.goto(`${process.env.E2E_PREVIEW_URL}/?${query}`);
     await this.page.waitForFunction(() => window.lunulaPreview?.getAppUserId());
     if (model) {
@@ -109,6 +115,27 @@ export class AppDriver {
   async createDesign(choices?: DesignChoices) {
     await this.startDesign(choices);
     await expect(this.getDivider()).toBeVisible();
+  }
+
+  /** Presses Back or Close until Home is the top screen. */
+  async returnHome() {
+    const settingsButton = this.getButton('Settings');
+    const backButton = this.getButton(/^(Back|Close)$/);
+    await expect(settingsButton.or(backButton)).toBeVisible();
+    if (!(await settingsButton.isVisible())) {
+      await backButton.click();
+      await this.returnHome();
+    }
+  }
+
+  openStore() {
+    return this.pressButton(/^Balance/);
+  }
+
+  /** From Store. */
+  async buyPack() {
+    await this.getOption('10-design pack').click();
+    await this.pressButton('Buy 10 designs');
   }
 
   /** Drags the divider to a fraction of the window's width. */

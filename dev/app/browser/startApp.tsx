@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Dimensions } from 'react-native';
 
 import { App } from '../../../App';
 import { createNetworkAdapter } from '../fakes/createNetworkAdapter';
@@ -11,6 +11,9 @@ export async function startApp(rootElement: HTMLElement, query: URLSearchParams)
   axios.defaults.adapter = createNetworkAdapter(browserScenario, axios.getAdapter('xhr'));
   const services = await createBrowserServices(query);
   window.lunulaPreview = createPreviewControls(services.billing, services.files);
+
+  // react-native-web always reports 1. This changes the app's layouts, not its font sizes.
+  Object.assign(Dimensions.get('window'), { fontScale: Number(query.get('fontScale') ?? 1) });
 
   performance.mark('app-start');
   AppRegistry.registerComponent('Lunula', () => App);

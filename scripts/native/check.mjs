@@ -94,6 +94,13 @@ function checkCodegen(outputDirectory) {
   console.log(`Codegen accepts ${modules.length} modules, and both projects define their methods.`);
 }
 
+/** Metro writes an index map, with one section for each module. */
+function listBundleSources(sourceMapPath) {
+  return readJson(sourceMapPath)
+    .sections.flatMap(section => section.map.sources)
+    .map(path => relative(ROOT, resolve(ROOT, path)));
+}
+
 function checkBundle(platform, outputDirectory) {
   const bundlePath = join(outputDirectory, `${platform}.jsbundle`);
   const sourceMapPath = `${bundlePath}.map`;
@@ -109,7 +116,7 @@ function checkBundle(platform, outputDirectory) {
     `--assets-dest=${join(outputDirectory, platform)}`,
   );
 
-  const sources = readJson(sourceMapPath).sources.map(path => relative(ROOT, resolve(ROOT, path)));
+  const sources = listBundleSources(sourceMapPath);
   assert.ok(sources.includes('App.tsx'), `The platform=${platform} bundle lacks App.tsx`);
   const nonReleaseSources = sources.filter(path =>
     NON_RELEASE_DIRECTORIES.includes(path.split(sep)[0]),

@@ -10,6 +10,7 @@ import numpy as np
 from numpy.typing import ArrayLike
 from scipy.ndimage import map_coordinates
 
+from synthetic.images import read_linear_image
 from synthetic.mesh import build_smoothing_matrix, build_subdivision
 from synthetic.numerics import FloatArray, IntArray, decode_srgb
 
@@ -68,10 +69,10 @@ class LimbTemplate:
         self.digit_weights: FloatArray = np.add.reduceat(self.weights, first_columns, axis=1)
 
         corner_uvs = uvs[faces[..., 1]]
-        nail_mask = cv2.imread(
-            str(assets_directory / f"textures/mpfb_{DIGIT_NAMES[kind]}nails.jpg")
+        nail_mask = read_linear_image(
+            assets_directory / f"textures/mpfb_{DIGIT_NAMES[kind]}nails.jpg"
         )
-        is_nail_face = _sample_image(nail_mask, corner_uvs.mean(axis=1))[:, 0] > 128
+        is_nail_face = _sample_image(nail_mask, corner_uvs.mean(axis=1))[:, 0] > decode_srgb(128)
         self.is_stock_nail = np.isin(np.arange(len(weights)), self.quads[is_nail_face])
         self.smoothing_matrix = build_smoothing_matrix(self.quads)
         self.subdivision = build_subdivision(self.quads, corner_uvs, subdivision_levels)
@@ -102,7 +103,7 @@ class LimbTemplate:
     def get_skin_variation(self, skin_index: int) -> FloatArray:
         """Return a skin texture's per-vertex ratio to its own local mean colour."""
         if skin_index not in self._skin_variations:
-            texture = decode_srgb(cv2.imread(str(self.skin_paths[skin_index]))[..., ::-1])
+            texture = read_linear_image(self.skin_paths[skin_index])
             ratio = (texture + 0.01) / (cv2.blur(texture, (41, 41)) + 0.01)
             variation = _sample_image(ratio, self.subdivision.vertex_uvs)
             self._skin_variations[skin_index] = np.clip(variation, 0.6, 1.3)

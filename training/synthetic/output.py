@@ -1,6 +1,7 @@
 """Writes a photo and its labels."""
 
 import json
+from itertools import product
 from pathlib import Path
 
 import cv2
@@ -9,7 +10,9 @@ import numpy as np
 from synthetic.numerics import ByteImage, normalize
 from synthetic.scene import SKIN_LABEL, Scene
 
-MINIMUM_NAIL_AREA = 4  # In pixels; a smaller remnant of a hidden plate is labelled as skin.
+# A plate with fewer visible pixels, or one that is seen from beneath, is labelled as skin.
+MINIMUM_NAIL_AREA = 4
+MINIMUM_FACING_COSINE = -0.4
 
 
 def write_photo(path: Path, photo: ByteImage, jpeg_quality: int) -> None:
@@ -19,18 +22,17 @@ def write_photo(path: Path, photo: ByteImage, jpeg_quality: int) -> None:
 
 def write_labels(path: Path, scene: Scene, rendered_labels: ByteImage) -> None:
     """Write the mask beside `path`, with visible nails numbered 1..N, then the JSON at `path`."""
-    centerlines = [
-        scene.camera.project_points(placement.transform_points(plate.centerline_ends))
-        for placement in scene.placements
-        for plate in scene.limb.plates
-    ]
+    placed_plates = product(scene.placements, scene.limb.plates)
     mask = rendered_labels.copy()
     directions: dict[str, list[float]] = {}
-    for label, (cuticle, tip) in enumerate(centerlines, start=1):
+    for label, (placement, plate) in enumerate(placed_plates, start=1):
         is_nail = rendered_labels == label
-        if np.count_nonzero(is_nail) < MINIMUM_NAIL_AREA:
+        facing_cosine = scene.camera.measure_facing(placement.matrix @ plate.normal)
+        if np.count_nonzero(is_nail) < MINIMUM_NAIL_AREA or facing_cosine < MINIMUM_FACING_COSINE:
             mask[is_nail] = SKIN_LABEL
             continue
+        centerline_ends = placement.transform_points(plate.centerline_ends)
+        cuticle, tip = scene.camera.project_points(centerline_ends)
         instance = len(directions) + 1
         mask[is_nail] = instance
         directions[str(instance)] = normalize(tip - cuticle).round(4).tolist()

@@ -71,7 +71,7 @@ def sample_scene(rng: Random, limb: Limb, gesture: Gesture, photo_paths: Sequenc
 
 
 def _sample_placements(rng: Random, limb: Limb, gesture: Gesture) -> list[Placement]:
-    matrix = np.eye(3)
+    matrix = build_rotation()
     if is_palm_up(gesture):
         matrix = build_rotation(roll=180 + rng.normal(0, 12 if gesture is Gesture.FIST else 5))
     elif limb.kind is LimbKind.HAND:
@@ -119,7 +119,7 @@ def _sample_camera(rng: Random, framed: FloatArray, limb: Limb, gesture: Gesture
 
 def _shows_nails(camera: Camera, limb: Limb, placement: Placement) -> bool:
     """Return whether most plates face `camera` rather than being seen edge-on."""
-    cosines = [placement.matrix @ plate.normal @ camera.basis[:, 2] for plate in limb.plates]
+    cosines = [camera.measure_facing(placement.matrix @ plate.normal) for plate in limb.plates]
     return bool(np.median(cosines) > MINIMUM_FACING_COSINE)
 
 

@@ -51,6 +51,10 @@ class Camera:
     width: int
     height: int
 
+    def measure_facing(self, normal: FloatArray) -> float:
+        """Return 1 for a unit `normal` that faces the camera, and -1 for one that faces away."""
+        return float(normal @ self.basis[:, 2])
+
     def project_points(self, points: FloatArray) -> FloatArray:
         """Return pixel coordinates, with y down."""
         local = (points - self.position) @ self.basis

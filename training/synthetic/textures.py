@@ -9,6 +9,7 @@ import cv2
 import numpy as np
 from scipy.spatial import KDTree
 
+from synthetic.images import read_linear_image
 from synthetic.numerics import FloatArray, Random, decode_srgb, mix_colors, smoothstep
 
 FLOOR_RESOLUTION = 512
@@ -29,11 +30,12 @@ def sample_color(
 
 def sample_floor_texture(rng: Random, photo_paths: Sequence[Path]) -> FloatArray:
     if photo_paths and rng.random() < 0.25:
-        photo = cv2.imread(str(photo_paths[rng.integers(len(photo_paths))]))
-        return np.minimum(decode_srgb(photo[..., ::-1]), 0.9)
+        photo = read_linear_image(photo_paths[int(rng.integers(len(photo_paths)))])
+        return np.asarray(np.minimum(photo, 0.9))
     painters = [_draw_tiles, _draw_wood, _draw_carpet, _draw_terrazzo, _draw_plain]
     texture = painters[rng.integers(len(painters))](rng)
-    return np.clip(texture * np.exp(0.06 * _draw_noise(rng, 6, 6))[..., None], 0, 0.9)
+    stains = np.exp(0.06 * _draw_noise(rng, 6, 6))
+    return np.asarray(np.minimum(texture * stains[..., None], 0.9))
 
 
 @cache

@@ -44,26 +44,36 @@ export type ResultService = ReturnType<typeof createResultService>;
 export function createResultService({ platform, api }: ServiceContext, records: RecordService) {
   const { files, imageEditor } = platform;
 
-  async function storeImage(
-    designId: string,
-    photo: Photo,
-    { data, nailCount, nailBounds }: GeneratedImage,
-  ): Promise<DesignResult> {
+  async function storeThumbnail(result: DesignResult, photo: Photo, thumbnailFileName: string) {
+    const region = getThumbnailRegion(result.nailBounds, photo);
+    const resultUri = files.getUri(result.fileName);
+    const thumbnail = await imageEditor.cropImage(resultUri, region, THUMBNAIL_MAX_SIDE);
+    await files.moveFile(thumbnail.uri, thumbnailFileName);
+  }
+
+  /** The design is done before its thumbnail exists, so a crop neither delays nor fails it. */
+  async function storeImage(designId: string, photo: Photo, { data, ...nails }: GeneratedImage) {
     const { fileName, thumbnailFileName } = createFileNames('design', designId);
     try {
       await files.writeFile(fileName, data);
-      const region = getThumbnailRegion(nailBounds, photo);
-      const { uri } = await imageEditor.cropImage(
-        files.getUri(fileName),
-        region,
-        THUMBNAIL_MAX_SIDE,
-      );
-      await files.moveFile(uri, thumbnailFileName);
     } catch (error) {
-      await records.deleteFiles([fileName, thumbnailFileName]);
+      await records.deleteFiles([fileName]);
       throw error;
     }
-    return { fileName, thumbnailFileName, nailCount, nailBounds };
+
+    const result = { fileName, thumbnailFileName: fileName, ...nails };
+    await records.setDesignState(designId, {
+      status: 'done',
+      result,
+      errorCode: null,
+      isRefundPending: false,
+    });
+    try {
+      await storeThumbnail(result, photo, thumbnailFileName);
+      await records.setDesignState(designId, { result: { ...result, thumbnailFileName } });
+    } catch (error) {
+      logError(error);
+    }
   }
 
   /**
@@ -82,13 +92,7 @@ export function createResultService({ platform, api }: ServiceContext, records: 
       await files.createUploadPart(photo.fileName),
       signal,
     );
-    const result = await storeImage(designId, photo, image);
-    await records.setDesignState(designId, {
-      status: 'done',
-      result,
-      errorCode: null,
-      isRefundPending: false,
-    });
+    await storeImage(designId, photo, image);
   }
 
   async function hasResultFiles(design: Design): Promise<boolean> {

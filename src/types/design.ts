@@ -43,7 +43,7 @@ export type DesignErrorCode =
 
 export interface DesignResult {
   fileName: string;
-  /** A small crop around `nailBounds`, square wherever the image allows it. */
+  /** A small, usually square crop around `nailBounds`. Equals `fileName` until it is written. */
   thumbnailFileName: string;
   nailCount: number;
   /** In pixels of the result, which has the size of the design's photo. */

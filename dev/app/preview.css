@@ -22,8 +22,9 @@ body {
   display: flex;
 }
 
-/* As on a phone, an SVG paints over an absolutely positioned sibling that comes before it. */
+/* React Native's layout defaults, which react-native-svg does not apply on the web. */
 svg {
+  flex-shrink: 0;
   position: relative;
 }
 

@@ -11,9 +11,8 @@ import type { PreviewControls } from '../PreviewControls';
 import { clearBrowserFiles, readBlob } from './browserFiles';
 import { browserScenario } from './browserScenario';
 
-async function copyFile(files: FileStorage, sourceName: string, targetName: string) {
-  const blob = await readBlob(files.getUri(sourceName));
-  await files.writeFile(targetName, await blob.arrayBuffer());
+async function readFile(files: FileStorage, fileName: string): Promise<ArrayBuffer> {
+  return (await readBlob(files.getUri(fileName))).arrayBuffer();
 }
 
 async function duplicateDesigns(files: FileStorage, totalCount: number): Promise<void> {
@@ -25,11 +24,13 @@ async function duplicateDesigns(files: FileStorage, totalCount: number): Promise
     throw new Error('duplicateDesigns needs one design with status=done');
   }
 
+  const image = await readFile(files, design.result.fileName);
+  const thumbnail = await readFile(files, design.result.thumbnailFileName);
   for (let index = designs.length; index < totalCount; index++) {
     const id = uuid.v4();
     const fileNames = createFileNames('design', id);
-    await copyFile(files, design.result.fileName, fileNames.fileName);
-    await copyFile(files, design.result.thumbnailFileName, fileNames.thumbnailFileName);
+    await files.writeFile(fileNames.fileName, image);
+    await files.writeFile(fileNames.thumbnailFileName, thumbnail);
     const createdAt = new Date(Date.parse(design.createdAt) - index * 3_600_000).toISOString();
     const result = { ...design.result, ...fileNames };
     await repositories.designs.writeRecord({ ...design, id, result, createdAt });

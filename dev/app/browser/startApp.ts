@@ -6,9 +6,11 @@ import { createNetworkAdapter } from '../fakes/createNetworkAdapter';
 import { browserScenario } from './browserScenario';
 import { createBrowserServices } from './createBrowserServices';
 import { createPreviewControls } from './previewControls';
+import { ScenarioWebSocket } from './ScenarioWebSocket';
 
 export async function startApp(rootElement: HTMLElement, query: URLSearchParams): Promise<void> {
   axios.defaults.adapter = createNetworkAdapter(browserScenario, axios.getAdapter('xhr'));
+  window.WebSocket = ScenarioWebSocket;
   const services = await createBrowserServices(query);
   window.lunulaPreview = createPreviewControls(services.billing, services.files);
 

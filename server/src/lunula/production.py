@@ -2,10 +2,11 @@
 
 from collections.abc import Callable
 from pathlib import Path
+from typing import TypeVar
 
 import aiofiles
+import jwt
 from cryptography import x509
-from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from fastapi import FastAPI
 
 from lunula.app import create_app
@@ -20,6 +21,8 @@ from lunula.purchases.verifier import StoreVerifier
 from lunula.settings import ProductionSettings, SettingsError
 from lunula.tryon.process_model import ProcessPoolModel
 from lunula.worker import CeleryJobQueue, create_celery_app
+
+ContentT = TypeVar("ContentT")
 
 
 async def create_production_app(settings: ProductionSettings) -> FastAPI:
@@ -36,19 +39,16 @@ async def load_store_verifiers(settings: ProductionSettings) -> dict[Store, Stor
         app_id=settings.app_store_app_id,
         issuer_id=settings.app_store_issuer_id,
         key_id=settings.app_store_key_id,
-        private_key=await _read_file(settings, "app_store_private_key_path", _parse_private_key),
-        root_certificate=await _read_file(
-            settings, "app_store_root_certificate_path", x509.load_der_x509_certificate
+        signing_key=await _load_file(settings, "app_store_private_key_path", _parse_ec_key),
+        root_certificate=await _load_file(
+            settings, "app_store_root_certificate_path", _validate_certificate
         ),
     )
-    service_account_json = await _read_file(
-        settings, "google_play_service_account_path", ServiceAccount.model_validate_json
+    service_account = await _load_file(
+        settings, "google_play_service_account_path", ServiceAccount.parse_key_file
     )
     google_play_api = GooglePlayApi(
-        settings.application_id,
-        ServiceAccount.model_validate_json(service_account_json),
-        create_store_client(),
-        get_current_time,
+        settings.application_id, service_account, create_store_client(), get_current_time
     )
     return {
         Store.APP_STORE: AppStoreVerifier(
@@ -58,20 +58,23 @@ async def load_store_verifiers(settings: ProductionSettings) -> dict[Store, Stor
     }
 
 
-async def _read_file(
-    settings: ProductionSettings, setting_name: str, validate: Callable[[bytes], object]
-) -> bytes:
+async def _load_file(
+    settings: ProductionSettings, setting_name: str, parse: Callable[[bytes], ContentT]
+) -> ContentT:
     """Fail at startup for a file that would otherwise fail the first purchase."""
     path: Path = getattr(settings, setting_name)
     try:
         async with aiofiles.open(path, "rb") as file:
-            content = await file.read()
-        validate(content)
-    except (OSError, ValueError) as error:
+            return parse(await file.read())
+    except (OSError, ValueError, jwt.InvalidKeyError) as error:
         message = f"{setting_name.upper()} ({path} is unreadable or has the wrong format)"
         raise SettingsError(f"missing or invalid settings: {message}") from error
+
+
+def _parse_ec_key(content: bytes) -> jwt.Key:
+    return jwt.Key.load(content, "ES256")
+
+
+def _validate_certificate(content: bytes) -> bytes:
+    x509.load_der_x509_certificate(content)
     return content
-
-
-def _parse_private_key(content: bytes) -> object:
-    return load_pem_private_key(content, password=None)

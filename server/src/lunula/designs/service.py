@@ -98,6 +98,8 @@ class DesignService:
         try:
             request_digest = await run_in_threadpool(_digest_request, form)
             attempt.verify_digest(request_digest)
+            # This also resumes reading from the socket, without which a disconnect goes unseen.
+            await upload.verify_client_connected()
             design = await self._model_queue.run_call(
                 lambda: self._model.generate_design(form.image, form.options)
             )

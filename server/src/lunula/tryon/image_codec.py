@@ -1,11 +1,12 @@
 """Decodes photos to upright sRGB pixels, and encodes results without metadata."""
 
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 
 import cv2
 import numpy as np
-from PIL import ExifTags, Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 
 from lunula.tryon.errors import FailureReason, TryOnError
 from lunula.tryon.nail import RgbImage
@@ -15,8 +16,17 @@ MAX_LONG_SIDE = 1536
 MAX_PIXEL_COUNT = 25_000_000
 JPEG_QUALITY = 92
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP")
-# The EXIF orientations that exchange width and height.
-TRANSPOSING_ORIENTATIONS = (5, 6, 7, 8)
+TRANSPOSITION_BY_ORIENTATION: dict[object, Image.Transpose] = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
+# Pillow has no exception type of its own for malformed data.
+PARSING_ERRORS = (OSError, SyntaxError, ValueError, TypeError, LookupError, struct.error)
 
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
@@ -42,7 +52,7 @@ def decode_image(data: bytes, min_short_side: int = MIN_SHORT_SIDE) -> DecodedIm
     except Image.DecompressionBombError:
         message = f"image exceeds max_pixel_count={MAX_PIXEL_COUNT}"
         raise TryOnError(FailureReason.IMAGE_TOO_LARGE, message) from None
-    except (OSError, SyntaxError, ValueError):
+    except PARSING_ERRORS:
         raise TryOnError(FailureReason.CORRUPT_IMAGE, "image is truncated or corrupt") from None
 
 
@@ -65,19 +75,29 @@ def _validate_size(size: tuple[int, int], min_short_side: int) -> None:
 
 def _read_pixels(image: Image.Image) -> DecodedImage:
     width, height = image.size
+    scaled_size = _get_scaled_size(width, height)
     # A large JPEG decodes several times faster at 1/2, 1/4 or 1/8 scale.
-    image.draft(None, _get_scaled_size(width, height))
-    if image.getexif().get(ExifTags.Base.Orientation) in TRANSPOSING_ORIENTATIONS:
-        width, height = height, width
+    image.draft(None, scaled_size)
+    image.load()
+    transposition = _get_transposition(image)
     icc_profile = image.info.get("icc_profile")
-    ImageOps.exif_transpose(image, in_place=True)
 
     image = _normalize_mode(image)
-    scaled_size = _get_scaled_size(width, height)
     if image.size != scaled_size:
         scaled_pixels = cv2.resize(np.asarray(image), scaled_size, interpolation=cv2.INTER_AREA)
         image = Image.frombytes(image.mode, scaled_size, scaled_pixels.tobytes())
-    return DecodedImage(np.array(_convert_to_srgb(image, icc_profile)), (width, height))
+    if transposition is not None:
+        image = image.transpose(transposition)
+    source_size = (width, height) if image.size == scaled_size else (height, width)
+    return DecodedImage(np.array(_convert_to_srgb(image, icc_profile)), source_size)
+
+
+def _get_transposition(image: Image.Image) -> Image.Transpose | None:
+    """Unlike `ImageOps.exif_transpose`, accept a photo whose other EXIF tags are malformed."""
+    try:
+        return TRANSPOSITION_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation))
+    except PARSING_ERRORS:
+        return None
 
 
 def _get_scaled_size(width: int, height: int) -> tuple[int, int]:

@@ -25,7 +25,7 @@ class AppStoreCredentials:
     app_id: int
     issuer_id: str
     key_id: str
-    private_key: bytes = field(repr=False)
+    signing_key: jwt.Key = field(repr=False)
     root_certificate: bytes = field(repr=False)
     """Apple's root certificate, DER-encoded."""
 
@@ -95,4 +95,4 @@ class AppStoreApi:
             "bid": self._credentials.bundle_id,
         }
         headers = {"kid": self._credentials.key_id}
-        return jwt.encode(claims, self._credentials.private_key, "ES256", headers)
+        return jwt.encode(claims, self._credentials.signing_key, "ES256", headers)

@@ -1,13 +1,14 @@
 """A client for the Google Play Developer API, authenticated as a service account."""
 
 from collections.abc import Iterator
+from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from http import HTTPStatus
+from typing import Self
 from urllib.parse import quote
 
 import httpx
 import jwt
-from pydantic import BaseModel, ConfigDict, SecretStr
 
 from lunula.clock import Clock
 from lunula.ledger.products import ProductId
@@ -15,6 +16,7 @@ from lunula.purchases.stores.google_play_schemas import (
     AccessToken,
     Order,
     ProductPurchase,
+    ServiceAccountKeyFile,
     SubscriptionPurchase,
     VoidedPurchaseEntry,
     VoidedPurchasePage,
@@ -30,13 +32,15 @@ TOKEN_RENEWAL_MARGIN = timedelta(minutes=5)
 REJECTION_STATUSES = (HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStatus.GONE)
 
 
-class ServiceAccount(BaseModel):
-    """The JSON key file that the Google Cloud console issues."""
-
-    model_config = ConfigDict(hide_input_in_errors=True)
-
+@dataclass(frozen=True)
+class ServiceAccount:
     client_email: str
-    private_key: SecretStr
+    signing_key: jwt.Key = field(repr=False)
+
+    @classmethod
+    def parse_key_file(cls, content: bytes) -> Self:
+        key_file = ServiceAccountKeyFile.model_validate_json(content)
+        return cls(key_file.client_email, jwt.Key.load(key_file.private_key, "RS256"))
 
 
 class GooglePlayApi:
@@ -110,10 +114,9 @@ class GooglePlayApi:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        private_key = self._service_account.private_key.get_secret_value()
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, private_key, "RS256"),
+            "assertion": jwt.encode(claims, self._service_account.signing_key, "RS256"),
         }
         request = self._client.build_request("POST", TOKEN_URL, data=form)
         return parse_response(send_request(self._client, request), AccessToken)

@@ -5,6 +5,11 @@ from pydantic import AwareDatetime, BaseModel, Field, PositiveInt
 from lunula.schemas import CamelCaseModel
 
 
+class ServiceAccountKeyFile(BaseModel, hide_input_in_errors=True):
+    client_email: str
+    private_key: str
+
+
 class AccessToken(BaseModel):
     access_token: str
     expires_in: int

@@ -10,7 +10,8 @@ test('first launch and connection states', async ({ app, launchApp, captureScree
   await captureScreen('home-first-launch', 'No designs yet');
   await app.pressButton('Settings');
   await captureScreen('settings-no-plan', 'No plan');
-  await app.pressButton('Gallery');
+  await app.returnHome();
+  await app.pressButton('See all');
   await captureScreen('gallery-empty', /^Every look you try/);
   await app.returnHome();
 
@@ -34,7 +35,7 @@ test('capture states', async ({ app, page, launchApp, captureScreen }) => {
   await app.chooseFile(await createBlankJpeg(page, { width: 900, height: 1200 }));
   await captureScreen('builder-no-nails', 'No nails found');
   await app.pressButton(/^Nail check/);
-  await captureScreen('nail-check-no-nails', 'Retake photo');
+  await captureScreen('nail-check-no-nails', 'Free nail check');
   await app.pressButton('Retake photo');
 
   await app.setScenario({ cameraPermission: 'denied' });

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { sizes } from '../theme';
+import { MAX_FONT_SCALE, sizes } from '../theme';
 
 const COMPACT_HEIGHT = 700;
 const NARROW_WIDTH = 360;
@@ -12,6 +12,7 @@ export function useLayoutMetrics() {
     /** The width inside the screen margins. */
     contentWidth: Math.min(width, sizes.maxContentWidth) - 2 * sizes.screenMargin,
     windowHeight: height,
+    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
     isCompact: height < COMPACT_HEIGHT,
     isNarrow: width < NARROW_WIDTH,
     isWide: width >= sizes.maxContentWidth,

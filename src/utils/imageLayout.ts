@@ -26,42 +26,50 @@ function getOffset(imageLength: number, focusCenter: number, viewportLength: num
 
 interface ImageLayoutOptions {
   image: Size;
-  /** The region that must stay visible, in pixels of `image`. Defaults to the whole image. */
-  focus?: Rectangle;
+  /** The region that must stay visible, in pixels of `image`.  */
+  focus: Rectangle;
   viewport: Size;
   /** How far to zoom in on `focus`, relative to the scale that just covers the viewport. */
   maxZoom?: number;
   /** The margin kept around `focus`, as a fraction of its longer side. */
   marginRatio?: number;
+  /** Edges of the viewport that `focus` stays out of. */
+  insets?: { top: number; bottom: number };
 }
 
-/** Where to draw an image so that it covers the viewport, unless that would crop `focus`. */
+/** Where to draw an image so that it covers the viewport, unless that would hide part of `focus`. */
 export function getImageLayout({
   image,
   focus,
   viewport,
   maxZoom = 1,
   marginRatio = DEFAULT_MARGIN_RATIO,
+  insets = { top: 0, bottom: 0 },
 }: ImageLayoutOptions): Rectangle {
-  const region = focus ? addMargin(focus, image, marginRatio) : { left: 0, top: 0, ...image };
+  const region = addMargin(focus, image, marginRatio);
+  const clearBottom = viewport.height - insets.bottom;
   const coverScale = Math.max(viewport.width / image.width, viewport.height / image.height);
-  const focusScale = Math.min(viewport.width / region.width, viewport.height / region.height);
+  const focusScale = Math.min(
+    viewport.width / region.width,
+    (clearBottom - insets.top) / region.height,
+  );
   const scale = Math.min(focusScale, coverScale * maxZoom);
   const width = image.width * scale;
   const height = image.height * scale;
+  const centeredTop = getOffset(height, (region.top + region.height / 2) * scale, viewport.height);
   return {
     left: getOffset(width, (region.left + region.width / 2) * scale, viewport.width),
-    top: getOffset(height, (region.top + region.height / 2) * scale, viewport.height),
+    top: clamp(
+      centeredTop,
+      insets.top - region.top * scale,
+      clearBottom - (region.top + region.height) * scale,
+    ),
     width,
     height,
   };
 }
 
-/** Returns undefined for no points. */
-export function getBoundingBox(points: readonly Point[]): Rectangle | undefined {
-  if (points.length === 0) {
-    return undefined;
-  }
+export function getBoundingBox(points: readonly Point[]): Rectangle {
   const xValues = points.map(({ x }) => x);
   const yValues = points.map(({ y }) => y);
   const left = Math.min(...xValues);

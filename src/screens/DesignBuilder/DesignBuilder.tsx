@@ -21,6 +21,7 @@ import { useAppServices, useDraft, usePhoto } from '../../store';
 import type { DesignOptions, Draft, PhotoKind } from '../../types';
 import { styles } from './DesignBuilder.style';
 import { NailCheckButton } from './NailCheckButton/NailCheckButton';
+import { RetakeNotice } from './RetakeNotice/RetakeNotice';
 import { StepOptions } from './StepOptions/StepOptions';
 import { StepTabs } from './StepTabs/StepTabs';
 import { useBuilderSteps } from './useBuilderSteps';
@@ -114,6 +115,7 @@ export function DesignBuilderScreen({ navigation, route }: ScreenProps<'DesignBu
       footer={footer}
       scrollRef={scrollRef}
     >
+      {photo && <RetakeNotice photoId={photo.id} onRetake={changePhoto} />}
       {!photo && (
         <InlineNotice
           icon="imageOff"

@@ -65,7 +65,7 @@ export function GalleryScreen({ navigation }: ScreenProps<'Gallery'>) {
         </ScreenHeader>
       }
       toolbar={hasDesigns && <GalleryFilters filter={filter} onChange={setFilter} />}
-      footer={hasDesigns && footer}
+      footer={(designs.length > 0 || selectedIds !== null) && footer}
       isScrollable={false}
     >
       <FlatList

@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader/ScreenHeader';
 import { TextField } from '../../components/ui/TextField/TextField';
 import { MAX_BRIEF_LENGTH } from '../../constants/limits';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { useProblemDialog } from '../../hooks/useProblemDialog';
 import { useRequiredDesign } from '../../hooks/useRequiredDesign';
 import { useRevealLastField } from '../../hooks/useRevealLastField';
@@ -24,6 +25,9 @@ function BriefForm({ design }: { design: Design }) {
   const { designs, sharing } = useAppServices();
   const { showToast } = useFeedback();
   const showProblem = useProblemDialog();
+  const { isCompact, isLargeText } = useLayoutMetrics();
+  // Where the card alone fills the screen, a field below it would go unnoticed.
+  const isFieldFirst = isCompact || isLargeText;
   const storedBrief = design.briefText ?? formatBrief(design);
   const [brief, setBrief] = useState(storedBrief);
   const [isSharing, setIsSharing] = useState(false);
@@ -45,7 +49,7 @@ function BriefForm({ design }: { design: Design }) {
   );
 
   function handleFocusChange(isFocused: boolean) {
-    onFocusChange(isFocused);
+    onFocusChange(isFocused && !isFieldFirst);
     if (!isFocused) {
       saveBrief();
     }
@@ -61,6 +65,18 @@ function BriefForm({ design }: { design: Design }) {
     }
   }
 
+  const field = (
+    <TextField
+      label={t('brief.field')}
+      placeholder={t('brief.placeholder')}
+      value={brief}
+      onChangeText={setBrief}
+      onFocusChange={handleFocusChange}
+      maxLength={MAX_BRIEF_LENGTH}
+      multiline
+    />
+  );
+
   const footer = (
     <BottomBar>
       <Button icon="share" label={t('brief.share')} isLoading={isSharing} onPress={shareDesign} />
@@ -74,18 +90,11 @@ function BriefForm({ design }: { design: Design }) {
       scrollRef={scrollRef}
       onViewportLayout={onViewportLayout}
     >
+      {isFieldFirst && field}
       <FadeInView>
         <TechnicianCard ref={cardRef} design={design} brief={brief} />
       </FadeInView>
-      <TextField
-        label={t('brief.field')}
-        placeholder={t('brief.placeholder')}
-        value={brief}
-        onChangeText={setBrief}
-        onFocusChange={handleFocusChange}
-        maxLength={MAX_BRIEF_LENGTH}
-        multiline
-      />
+      {!isFieldFirst && field}
     </Screen>
   );
 }

@@ -53,13 +53,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       </Section>
       <Section title={t('settings.appSection')} index={1}>
         <Card>
-          <SettingsRow
-            icon="image"
-            label={t('gallery.title')}
-            isFirst
-            onPress={() => navigation.navigate('Gallery')}
-          />
-          <SettingsRow icon="vibration" label={t('settings.haptics')}>
+          <SettingsRow icon="vibration" isFirst label={t('settings.haptics')}>
             <Switch
               aria-label={t('settings.haptics')}
               value={isHapticsEnabled}

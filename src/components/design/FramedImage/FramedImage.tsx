@@ -13,7 +13,7 @@ interface FramedImageProps {
   fileName: string;
   imageSize: Size;
   /** The region to crop to, in pixels of `imageSize`. */
-  focus?: Rectangle;
+  focus: Rectangle;
   size: Size;
 
   style?: StyleProp<ViewStyle>;
@@ -32,7 +32,7 @@ export function FramedImage({
 }: FramedImageProps) {
   const source = useFileSource(fileName);
   const layout = getImageLayout({ image: imageSize, focus, viewport: size, maxZoom: MAX_ZOOM });
-  const isLetterboxed = layout.left > 0 || layout.top > 0;
+  const isLetterboxed = layout.width < size.width || layout.height < size.height;
   return (
     <View style={[styles.frame, size, style]}>
       {isLetterboxed && <BlurredBackdrop fileName={fileName} />}

@@ -2,18 +2,10 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '../../../assets/icons/Icon';
 import type { IconName } from '../../../assets/icons/iconPaths';
-import { colors, type ColorName } from '../../../theme';
+import { colors } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { styles } from './Tag.style';
-
-export const TAG_TONES = {
-  trend: { background: 'gold', text: 'ink' },
-  bridal: { background: 'indigo', text: 'text' },
-  success: { background: 'success', text: 'ink' },
-  warning: { background: 'danger', text: 'ink' },
-  light: { background: 'white', text: 'indigo' },
-  overlay: { background: 'scrim', text: 'text' },
-} satisfies Record<string, { background: ColorName; text: ColorName }>;
+import { TAG_TONES } from './tagTones';
 
 export interface TagProps {
   label: string;

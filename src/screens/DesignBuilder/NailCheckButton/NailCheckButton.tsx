@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AnimatedPressable } from '../../../components/ui/AnimatedPressable/AnimatedPressable';
 import { GlossSweep } from '../../../components/ui/GlossSweep/GlossSweep';
 import { Tag } from '../../../components/ui/Tag/Tag';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useLayoutMetrics } from '../../../hooks/useLayoutMetrics';
 import type { Photo } from '../../../types';
@@ -29,7 +29,6 @@ export function NailCheckButton({ photo, height, onChangePhoto }: NailCheckButto
   const { verdict, outlines, statusText, isRetakeAdvised } = useNailCheckSummary(photo.id);
   const label = t('nailCheck.label', { status: statusText });
   const size = { width: Math.max(height * 0.92, MIN_WIDTH), height };
-  useAnnouncement(isRetakeAdvised ? label : undefined);
 
   return (
     <AnimatedPressable

@@ -22,7 +22,6 @@ export function NailCheckImage({
   isThumbnail = false,
 }: NailCheckImageProps) {
   const fileName = isThumbnail ? photo.thumbnailFileName : photo.fileName;
-  const focus = getBoundingBox(outlines.flat());
 
   function renderOutlines(layout: Rectangle) {
     const path = outlines
@@ -50,11 +49,11 @@ export function NailCheckImage({
     );
   }
 
-  return focus ? (
+  return outlines.length > 0 ? (
     <FramedImage
       fileName={fileName}
       imageSize={photo}
-      focus={focus}
+      focus={getBoundingBox(outlines.flat())}
       size={size}
       renderOverlay={renderOutlines}
     />

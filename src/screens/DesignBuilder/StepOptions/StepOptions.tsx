@@ -17,19 +17,30 @@ import { getStepChoices, type ColorTab } from './getStepChoices';
 import { styles } from './StepOptions.style';
 
 const COLOR_TABS: readonly ColorTab[] = ['trend', ...COLOR_FAMILIES];
-const LARGE_TEXT_COLUMN_COUNT = 2;
+
 /** A toenail is about as wide as it is long, so it is drawn lower to fit a tile. */
 const TOENAIL_HEIGHT_RATIO = 0.84;
 
-const GRIDS: Record<
-  OptionField,
-  { columnCount: number; nailHeight: number; compactNailHeight: number }
-> = {
-  color: { columnCount: 4, nailHeight: 70, compactNailHeight: 52 },
-  shape: { columnCount: 3, nailHeight: 136, compactNailHeight: 60 },
-  length: { columnCount: 2, nailHeight: 132, compactNailHeight: 60 },
-  style: { columnCount: 3, nailHeight: 84, compactNailHeight: 56 },
+interface GridMetrics {
+  maxColumnCount: number;
+  /** Fits the step's longest word at the default text size. */
+  minTileWidth: number;
+  nailHeight: number;
+  compactNailHeight: number;
+}
+
+const GRIDS: Record<OptionField, GridMetrics> = {
+  color: { maxColumnCount: 4, minTileWidth: 76, nailHeight: 70, compactNailHeight: 52 },
+  shape: { maxColumnCount: 3, minTileWidth: 64, nailHeight: 136, compactNailHeight: 56 },
+  length: { maxColumnCount: 2, minTileWidth: 64, nailHeight: 132, compactNailHeight: 56 },
+  style: { maxColumnCount: 3, minTileWidth: 64, nailHeight: 84, compactNailHeight: 56 },
 };
+
+function getColumnCount(grid: GridMetrics, rowWidth: number, fontScale: number): number {
+  const { gap } = styles.grid;
+  const fittingCount = Math.floor((rowWidth + gap) / (grid.minTileWidth * fontScale + gap));
+  return Math.min(fittingCount, grid.maxColumnCount);
+}
 
 function getInitialColorTab(colorId: string | null): ColorTab {
   const color = colorId === null ? null : getNailColor(colorId);
@@ -46,10 +57,10 @@ interface StepOptionsProps {
 
 export function StepOptions({ step, kind, draft, previewOptions, onChange }: StepOptionsProps) {
   const { t } = useTranslation();
-  const { contentWidth, isCompact, isWide, isLargeText } = useLayoutMetrics();
+  const { contentWidth, isCompact, isWide, fontScale } = useLayoutMetrics();
   const [colorTab, setColorTab] = useState(() => getInitialColorTab(draft.colorId));
   const grid = GRIDS[step];
-  const columnCount = isLargeText ? LARGE_TEXT_COLUMN_COUNT : grid.columnCount;
+  const columnCount = getColumnCount(grid, contentWidth, fontScale);
   const tileWidth = getColumnWidth(contentWidth, columnCount, styles.grid.gap);
   const fingernailHeight =
     (isCompact ? grid.compactNailHeight : grid.nailHeight) * (isWide ? 1.4 : 1);

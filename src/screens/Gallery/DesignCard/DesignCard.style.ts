@@ -15,6 +15,7 @@ export const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   title: { marginRight: 24 },
   ring: {
     position: 'absolute',
@@ -23,6 +24,12 @@ export const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.highlight,
   },
-  selectionMark: { position: 'absolute', top: 10, right: 10 },
+  selectionMark: {
+    position: 'absolute',
+    top: 10,
+    right: 10,
+    borderWidth: 2,
+    borderColor: colors.white,
+  },
   favorite: { position: 'absolute', right: 0 },
 });

@@ -57,12 +57,14 @@ export const DesignCard = memo(function DesignCardComponent({
           <AppText variant="bodyStrong" style={styles.title}>
             {formatOption(design, 'color')}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('design.summary', {
-              shape: formatOption(design, 'shape'),
-              style: formatOption(design, 'style'),
-            })}
-          </AppText>
+          <View style={styles.summary}>
+            <AppText variant="caption" color="textSecondary">
+              {formatOption(design, 'shape')} ·
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {formatOption(design, 'style')}
+            </AppText>
+          </View>
         </View>
         {isSelected && <View style={styles.ring} />}
         {isSelecting && isDone && (

@@ -8,7 +8,6 @@ import { LoadFailure } from '../../../components/design/LoadFailure/LoadFailure'
 import { AnimatedPressable } from '../../../components/ui/AnimatedPressable/AnimatedPressable';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
-import { FadeInView } from '../../../components/ui/FadeInView/FadeInView';
 import { Section } from '../../../components/ui/Section/Section';
 import { Skeleton } from '../../../components/ui/Skeleton/Skeleton';
 import { TextButton } from '../../../components/ui/TextButton/TextButton';
@@ -38,29 +37,25 @@ function RecentDesign({ design, size }: { design: Design; size: number }) {
 
 function EmptyCard() {
   const { t } = useTranslation();
-  const { isLargeText, isNarrow } = useLayoutMetrics();
+  const { isLargeText } = useLayoutMetrics();
   return (
-    <FadeInView index={1}>
-      <Card style={[styles.emptyCard, isLargeText && styles.stacked]}>
-        <Tile style={[styles.illustration, isNarrow && styles.narrowIllustration]}>
-          <EmptyIllustration />
-        </Tile>
-        <View style={styles.emptyText}>
-          <AppText role="heading" variant="heading">
-            {t('home.emptyTitle')}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('home.emptyMessage')}
-          </AppText>
-        </View>
-      </Card>
-    </FadeInView>
+    <Card style={[styles.emptyCard, isLargeText && styles.stacked]}>
+      <Tile style={styles.illustration}>
+        <EmptyIllustration />
+      </Tile>
+      <View style={styles.emptyText}>
+        <AppText role="heading" variant="heading">
+          {t('home.emptyTitle')}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('home.emptyMessage')}
+        </AppText>
+      </View>
+    </Card>
   );
 }
 
-export function RecentDesigns() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+function RecentDesignRow() {
   const { contentWidth } = useLayoutMetrics();
   const loadStatus = useDesignStore(state => state.loadStatus);
   const designs = useDesigns();
@@ -69,30 +64,40 @@ export function RecentDesigns() {
   if (loadStatus === 'failed') {
     return <LoadFailure />;
   }
-  if (loadStatus !== 'loading' && designs.length === 0) {
+  if (loadStatus === 'loading') {
+    return (
+      <View aria-busy style={styles.row}>
+        {Array.from({ length: RECENT_DESIGN_COUNT }, (_, index) => (
+          <Skeleton key={index} style={{ width: size, height: size }} />
+        ))}
+      </View>
+    );
+  }
+  if (designs.length === 0) {
     return <EmptyCard />;
   }
   return (
-    <Section
-      title={t('home.recent')}
-      index={1}
-      action={
-        <TextButton
-          label={t('home.seeAll')}
-          hasChevron
-          onPress={() => navigation.navigate('Gallery')}
-        />
-      }
-    >
-      <View aria-busy={loadStatus === 'loading'} style={styles.row}>
-        {loadStatus === 'loading'
-          ? Array.from({ length: RECENT_DESIGN_COUNT }, (_, index) => (
-              <Skeleton key={index} style={{ width: size, height: size }} />
-            ))
-          : designs
-              .slice(0, RECENT_DESIGN_COUNT)
-              .map(design => <RecentDesign key={design.id} design={design} size={size} />)}
-      </View>
+    <View style={styles.row}>
+      {designs.slice(0, RECENT_DESIGN_COUNT).map(design => (
+        <RecentDesign key={design.id} design={design} size={size} />
+      ))}
+    </View>
+  );
+}
+
+export function RecentDesigns() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const galleryLink = (
+    <TextButton
+      label={t('home.seeAll')}
+      hasChevron
+      onPress={() => navigation.navigate('Gallery')}
+    />
+  );
+  return (
+    <Section title={t('home.recent')} index={1} action={galleryLink}>
+      <RecentDesignRow />
     </Section>
   );
 }

@@ -6,12 +6,14 @@ import { BlurredBackdrop } from '../../../components/design/BlurredBackdrop/Blur
 import { useElementSize } from '../../../hooks/useElementSize';
 import { useFileSource } from '../../../hooks/useFileSource';
 import { useIsFileMissing } from '../../../hooks/useIsFileMissing';
-import { radii, spacing } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme';
 import type { DesignResult, Photo, Size } from '../../../types';
 import { getImageLayout } from '../../../utils/imageLayout';
 import { styles } from './ResultViewer.style';
 
 const NAIL_MARGIN_RATIO = 0.015;
+/** The header's buttons and the action panel lie over these edges. */
+const COVERED_EDGES = { top: sizes.touchTarget + spacing.md, bottom: radii.dialog };
 
 interface ResultViewerProps {
   photo: Photo;
@@ -33,6 +35,7 @@ export function ResultViewer({ photo, result }: ResultViewerProps) {
       focus: result.nailBounds,
       viewport: size,
       marginRatio: NAIL_MARGIN_RATIO,
+      insets: COVERED_EDGES,
     });
     return isPhotoMissing ? (
       <Image source={afterSource} style={[styles.image, imageLayout]} />

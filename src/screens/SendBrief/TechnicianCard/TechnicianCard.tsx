@@ -62,12 +62,12 @@ export function TechnicianCard({ ref, design, brief }: TechnicianCardProps) {
                 {getNailColor(colorId).hex}
               </AppText>
             </View>
-            {photo && (
+            {photo && result && (
               <View style={styles.before}>
                 <FramedImage
                   fileName={photo.thumbnailFileName}
                   imageSize={photo}
-                  focus={result?.nailBounds}
+                  focus={result.nailBounds}
                   size={BEFORE_IMAGE_SIZE}
                   style={styles.beforeImage}
                 />

@@ -30,8 +30,9 @@ from lunula.tryon.nail import RgbImage
 
 CROP_SIDE = 192
 GRID_SIDE = CROP_SIDE // LOCATOR_STRIDE
-NAIL_SIZE_RANGE = (9.0, 44.0)
-HARD_NEGATIVE_SHARE = 0.1
+NAIL_SIZE_RANGE = (9.0, 54.0)
+HARD_NEGATIVE_SHARE = 0.15
+HARD_POSITIVE_SHARE = 0.25
 CELL_CENTERS = (np.stack(np.mgrid[:GRID_SIDE, :GRID_SIDE][::-1], -1) + 0.5) * LOCATOR_STRIDE - 0.5
 
 
@@ -43,13 +44,15 @@ def sample_view(
     if training_set.hard_negatives and random.random() < HARD_NEGATIVE_SHARE:
         photo, pose = training_set.sample_hard_negative(random)
         return photo, pose.center, nail_size / pose.size
+    if training_set.hard_positives and random.random() < HARD_POSITIVE_SHARE:
+        photo, nail = training_set.sample_hard_positive(random)
+        return photo, nail.center, nail_size / nail.size
     photo = training_set.sample_photo(random)
     long_side = max(photo.mask.shape)
     random_point = random.uniform(0.15, 0.85, 2) * photo.mask.shape[::-1]
     if not photo.nails:
         return photo, random_point, sample_log_uniform(random, 220, 700) / long_side
     scale = nail_size / float(np.median([nail.size for nail in photo.nails]))
-    scale = float(np.clip(scale, 0.8 * CROP_SIDE / long_side, 2.0))
     if random.random() < 0.12:
         return photo, random_point, scale
     return photo, photo.nails[random.integers(len(photo.nails))].center, scale
@@ -84,6 +87,7 @@ def sample_example(
     random: Generator, training_set: TrainingSet
 ) -> tuple[RgbImage, list[NDArray[np.float32]]]:
     photo, point, scale = sample_view(random, training_set)
+    scale = float(np.clip(scale, 0.8 * CROP_SIDE / max(photo.mask.shape), 2.2))
     # Moving towards the photo's middle shows more of the hand and less of the border.
     center = point + random.uniform(-0.3, 0.3, 2) * CROP_SIDE / scale
     photo_size = np.array(photo.mask.shape[::-1])

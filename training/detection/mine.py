@@ -1,7 +1,7 @@
 """Run the exported networks on the training set to extend its labels.
 
-Writes the locator's false proposals to `hard_negatives.json`. With `--directions`, also gives a
-predicted direction to each real nail in `directions.json` that the landmarks left without one.
+Writes the locator's false proposals and weakly scored nails to `hard_examples.json`. With
+`--directions`, also predicts a direction for each real nail that has none in `directions.json`.
 """
 
 import argparse
@@ -17,27 +17,70 @@ from detection.augmentation import change_color, get_rotation_matrix
 from detection.photos import LabelledNail, LabelledPhoto
 from detection.training_set import TrainingSet
 from lunula.tryon.detection.geometry import FloatArray, ImagePyramid, NailPose, normalize_vector
-from lunula.tryon.detection.locator import Locator
+from lunula.tryon.detection.locator import Locator, Proposal, get_score_at
 from lunula.tryon.detection.refiner import Refiner
 from lunula.tryon.options import PhotoKind
 
 MIN_NEGATIVE_DISTANCE_RATIO = 0.35
-NO_NAILS_PASS_COUNT = 4
+ALWAYS_KEPT_SCORE = 0.2
+"""False proposals under this score are kept with a probability that falls with the score."""
+NO_NAILS_PASS_COUNT = 3
+HARD_POSITIVE_SCORE_RANGE = (0.3, 0.7)
+MIN_HARD_POSITIVE_SIZE = 7
 MIN_DIRECTION_AGREEMENT = 0.9
 DIRECTION_TRIAL_COUNT = 3
 
 
-def mine_hard_negatives(random: Generator, locator: Locator, photo: LabelledPhoto) -> list[NailPose]:
+def propose_nails(random: Generator, locator: Locator, photo: LabelledPhoto) -> list[Proposal]:
     is_foot = photo.kind == "foot" or (not photo.nails and random.random() < 0.5)
     pyramid = ImagePyramid(change_color(random, photo.image))
-    proposals = locator.propose_nails(pyramid, PhotoKind.FOOT if is_foot else PhotoKind.HAND)
+    return locator.propose_nails(pyramid, PhotoKind.FOOT if is_foot else PhotoKind.HAND)
+
+
+def select_false_poses(
+    random: Generator, photo: LabelledPhoto, proposals: list[Proposal]
+) -> list[NailPose]:
     distances = cv2.distanceTransform((photo.mask == 0).astype(np.uint8), cv2.DIST_L2, 3)
+    last_pixel = np.array(photo.mask.shape[::-1]) - 1
     poses = []
     for proposal in proposals:
-        column, row = proposal.pose.center.clip(0, pyramid.image_size - 1).astype(int)
-        if distances[row, column] > MIN_NEGATIVE_DISTANCE_RATIO * proposal.pose.size:
+        column, row = proposal.pose.center.clip(0, last_pixel).astype(int)
+        is_false = distances[row, column] > MIN_NEGATIVE_DISTANCE_RATIO * proposal.pose.size
+        if is_false and random.random() < (proposal.score / ALWAYS_KEPT_SCORE) ** 2:
             poses.append(proposal.pose)
     return poses
+
+
+def select_weak_nail_indices(
+    random: Generator, photo: LabelledPhoto, proposals: list[Proposal]
+) -> list[int]:
+    """Select each nail with a probability that rises as the locator's score for it falls."""
+    return [
+        index
+        for index, nail in enumerate(photo.nails)
+        if nail.size >= MIN_HARD_POSITIVE_SIZE
+        and random.uniform(*HARD_POSITIVE_SCORE_RANGE)
+        > get_score_at(NailPose(nail.center, nail.size, np.zeros(2)), proposals)
+    ]
+
+
+def mine_hard_examples(
+    random: Generator, locator: Locator, photos: list[LabelledPhoto], path: Path
+) -> None:
+    positives = []
+    negatives = []
+    for photo in photos:
+        for _ in range(NO_NAILS_PASS_COUNT if photo.kind == "none" else 1):
+            proposals = propose_nails(random, locator, photo)
+            for index in select_weak_nail_indices(random, photo, proposals):
+                positives.append((photo.photo_id, index))
+            for pose in select_false_poses(random, photo, proposals):
+                center, direction = pose.center.tolist(), pose.direction.tolist()
+                negatives.append((photo.photo_id, center, pose.size, direction))
+    temporary_path = path.with_suffix(".tmp")
+    temporary_path.write_text(json.dumps({"positives": positives, "negatives": negatives}))
+    temporary_path.replace(path)
+    print(f"positive_count={len(positives)} negative_count={len(negatives)}")
 
 
 def predict_direction(
@@ -84,17 +127,7 @@ def main() -> None:
     photos = list(training_set.photos_by_id.values())
 
     locator = Locator((arguments.weights / "locator.onnx").read_bytes())
-    rows = [
-        (photo.photo_id, pose.center.tolist(), pose.size, pose.direction.tolist())
-        for photo in photos
-        for _ in range(NO_NAILS_PASS_COUNT if photo.kind == "none" else 1)
-        for pose in mine_hard_negatives(random, locator, photo)
-    ]
-    temporary_path = arguments.run_directory / "hard_negatives.tmp"
-    temporary_path.write_text(json.dumps(rows))
-    temporary_path.replace(temporary_path.with_suffix(".json"))
-    print(f"hard_negative_count={len(rows)}")
-
+    mine_hard_examples(random, locator, photos, arguments.run_directory / "hard_examples.json")
     if arguments.directions:
         refiner = Refiner((arguments.weights / "refiner.onnx").read_bytes())
         complete_directions(refiner, photos, arguments.run_directory / "directions.json")

@@ -29,8 +29,9 @@ from lunula.tryon.detection.geometry import (
 from lunula.tryon.nail import RgbImage
 
 MASK_SIDE = REFINER_INPUT_SIDE // 2
-HARD_NEGATIVE_SHARE = 0.22
-RANDOM_DIRECTION_SHARE = 0.12
+HARD_NEGATIVE_SHARE = 0.2
+HARD_POSITIVE_SHARE = 0.25
+RANDOM_DIRECTION_SHARE = 0.07
 MIN_NAIL_SIZE = 4.5
 
 
@@ -51,6 +52,8 @@ def sample_subject(
         size = sample_log_uniform(random, 10, 80)
         return photo, NailPose(center, size, sample_direction(random)), None
     nail = nails[random.integers(len(nails))]
+    if training_set.hard_positives and random.random() < HARD_POSITIVE_SHARE:
+        photo, nail = training_set.sample_hard_positive(random)
     direction = nail.direction
     if direction is None or random.random() < RANDOM_DIRECTION_SHARE:
         direction = sample_direction(random)
@@ -63,7 +66,7 @@ def sample_example(
     photo, pose, nail = sample_subject(random, training_set)
     # The jitter imitates the locator's errors in centre, size and direction.
     center = pose.center + random.normal(0, 0.1 * pose.size, 2)
-    jitter = math.exp(random.normal(0, 0.16)) * get_rotation_matrix(random.normal(0, 0.35))
+    jitter = math.exp(random.normal(0, 0.16)) * get_rotation_matrix(random.normal(0, 0.28))
     linear = jitter @ sample_distortion(random) @ get_upright_matrix(pose)
     transform = get_crop_transform(linear, center, REFINER_INPUT_SIDE)
     image = ImagePyramid(photo.image).warp(transform, REFINER_INPUT_SIDE, REFINER_INPUT_SIDE)

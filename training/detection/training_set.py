@@ -1,4 +1,4 @@
-"""The mixture of real photos, renders and mined hard negatives that both networks sample."""
+"""The mixture of real photos, renders and mined hard examples that both networks sample."""
 
 import json
 from pathlib import Path
@@ -6,7 +6,7 @@ from pathlib import Path
 import numpy as np
 from numpy.random import Generator
 
-from detection.photos import LabelledPhoto, load_real_photos, load_render
+from detection.photos import LabelledNail, LabelledPhoto, load_real_photos, load_render
 from lunula.tryon.detection.geometry import NailPose
 
 NO_NAILS_SHARE = 0.07
@@ -22,25 +22,30 @@ class TrainingSet:
         self._photos_without_nails = [photo for photo in real_photos if not photo.nails]
         self._renders: list[LabelledPhoto] = []
         self._renders_directory = renders_directory
-        self._hard_negatives_path = run_directory / "hard_negatives.json"
+        self._hard_examples_path = run_directory / "hard_examples.json"
+        self.hard_positives: list[tuple[LabelledPhoto, LabelledNail]] = []
         self.hard_negatives: list[tuple[LabelledPhoto, NailPose]] = []
         self.load_new_files()
 
     def load_new_files(self) -> None:
-        """Load renders and hard negatives that other processes have written since the last call."""
+        """Load renders and hard examples that other processes have written since the last call."""
         for label_path in sorted(self._renders_directory.glob("*.json")):
             if label_path.stem not in self.photos_by_id:
                 render = load_render(label_path)
                 self.photos_by_id[render.photo_id] = render
                 self._renders.append(render)
-        if self._hard_negatives_path.exists():
-            self.hard_negatives = [
-                (self.photos_by_id[photo_id], NailPose(np.array(center), size, np.array(direction)))
-                for photo_id, center, size, direction in json.loads(
-                    self._hard_negatives_path.read_text()
-                )
-                if photo_id in self.photos_by_id
-            ]
+        if not self._hard_examples_path.exists():
+            return
+        examples = json.loads(self._hard_examples_path.read_text())
+        photos = self.photos_by_id
+        self.hard_positives = [
+            (photos[photo_id], photos[photo_id].nails[nail_index])
+            for photo_id, nail_index in examples["positives"]
+        ]
+        self.hard_negatives = [
+            (photos[photo_id], NailPose(np.array(center), size, np.array(direction)))
+            for photo_id, center, size, direction in examples["negatives"]
+        ]
 
     def sample_photo(self, random: Generator) -> LabelledPhoto:
         render_share = MAX_RENDER_SHARE * min(1, len(self._renders) / RENDER_COUNT_AT_MAX_SHARE)
@@ -55,3 +60,6 @@ class TrainingSet:
 
     def sample_hard_negative(self, random: Generator) -> tuple[LabelledPhoto, NailPose]:
         return self.hard_negatives[random.integers(len(self.hard_negatives))]
+
+    def sample_hard_positive(self, random: Generator) -> tuple[LabelledPhoto, LabelledNail]:
+        return self.hard_positives[random.integers(len(self.hard_positives))]

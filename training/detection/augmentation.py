@@ -26,7 +26,7 @@ def sample_distortion(random: Generator) -> FloatArray:
     axis = get_rotation_matrix(random.uniform(0, math.pi))
     stretch = math.exp(random.normal(0, 0.07))
     mirror = np.diag([random.choice([-1.0, 1.0]), 1.0])
-    return mirror @ axis.T @ np.diag([stretch, 1 / stretch]) @ axis
+    return np.asarray(mirror @ axis.T @ np.diag([stretch, 1 / stretch]) @ axis)
 
 
 def change_color(random: Generator, image: RgbImage) -> RgbImage:

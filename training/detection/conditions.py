@@ -13,7 +13,9 @@ SKIN_SAMPLE_NAIL_SIZES = 1.2
 
 
 def rotate_photo(photo: LabelledPhoto, quarter_turn_count: int) -> LabelledPhoto:
-    image, mask = (np.rot90(array, quarter_turn_count).copy() for array in (photo.image, photo.mask))
+    image, mask = (
+        np.rot90(array, quarter_turn_count).copy() for array in (photo.image, photo.mask)
+    )
     return create_photo(photo.photo_id, photo.kind, image, mask, {})
 
 

@@ -27,7 +27,9 @@ LARGE_DIRECTION_ERROR_DEGREES = 45
 def evaluate_photos(
     detector: NailDetector, photos: Iterable[LabelledPhoto], kind: PhotoKind
 ) -> list[PhotoResult]:
-    return [compare_with_labels(photo, detector.detect_nails(photo.image, kind)) for photo in photos]
+    return [
+        compare_with_labels(photo, detector.detect_nails(photo.image, kind)) for photo in photos
+    ]
 
 
 def format_share(flags: list[bool]) -> str:

@@ -23,7 +23,7 @@ def find_distal_segments(hands: Hands, photo: LabelledPhoto, margin_ratio: float
     """Return each finger's last joint and tip in pixels, shape (finger_count, 2, 2)."""
     margin = round(margin_ratio * max(photo.image.shape))
     padded = cv2.copyMakeBorder(photo.image, margin, margin, margin, margin, cv2.BORDER_CONSTANT)
-    segments = []
+    segments: list[tuple[FloatArray, FloatArray]] = []
     for hand in hands.process(padded).multi_hand_landmarks or []:
         points = np.array([(point.x, point.y) for point in hand.landmark])
         points = points * padded.shape[1::-1] - margin

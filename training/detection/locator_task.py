@@ -33,7 +33,7 @@ GRID_SIDE = CROP_SIDE // LOCATOR_STRIDE
 NAIL_SIZE_RANGE = (9.0, 54.0)
 HARD_NEGATIVE_SHARE = 0.15
 HARD_POSITIVE_SHARE = 0.25
-CELL_CENTERS = (np.stack(np.mgrid[:GRID_SIDE, :GRID_SIDE][::-1], -1) + 0.5) * LOCATOR_STRIDE - 0.5
+CELL_CENTERS = (np.indices((GRID_SIDE, GRID_SIDE)).T + 0.5) * LOCATOR_STRIDE - 0.5
 
 
 def sample_view(
@@ -93,7 +93,7 @@ def sample_example(
     photo_size = np.array(photo.mask.shape[::-1])
     margin = np.minimum(0.4 * CROP_SIDE / scale, photo_size / 2)
     center = np.clip(center, margin, photo_size - margin)
-    angle = random.integers(4) * math.pi / 2
+    angle = int(random.integers(4)) * math.pi / 2
     if random.random() < 0.6:
         angle = random.uniform(0, 2 * math.pi)
     linear = scale * get_rotation_matrix(angle) @ sample_distortion(random)

@@ -106,7 +106,9 @@ def complete_directions(refiner: Refiner, photos: list[LabelledPhoto], path: Pat
             continue
         pyramid = ImagePyramid(photo.image)
         for nail in photo.nails:
-            direction = predict_direction(refiner, pyramid, nail) if nail.direction is None else None
+            direction = (
+                predict_direction(refiner, pyramid, nail) if nail.direction is None else None
+            )
             if direction is not None:
                 directions[photo.photo_id][str(nail.label)] = direction.round(4).tolist()
     path.write_text(json.dumps(directions))

@@ -96,7 +96,9 @@ def main() -> None:
         average.update_parameters(network)
         loss_sums.update({name: loss.item() for name, loss in losses.items()})
         if step_count % CHECKPOINT_STEP_COUNT == 0:
-            means = [f"{name}={sum_ / CHECKPOINT_STEP_COUNT:.3f}" for name, sum_ in loss_sums.items()]
+            means = [
+                f"{name}={sum_ / CHECKPOINT_STEP_COUNT:.3f}" for name, sum_ in loss_sums.items()
+            ]
             print(f"step={step_count} progress={progress:.2f}", *means, flush=True)
             loss_sums.clear()
             save_checkpoint(average.module, checkpoint_path)

@@ -30,7 +30,9 @@ def draw_instance_mask(nails: Sequence[DetectedNail], height: int, width: int) -
     mask = np.zeros((height, width), np.uint8)
     for index, nail in enumerate(nails):
         left, top = np.clip(np.floor(nail.outline.min(axis=0)), 0, (width, height)).astype(int)
-        right, bottom = np.clip(np.ceil(nail.outline.max(axis=0)) + 1, 0, (width, height)).astype(int)
+        right, bottom = np.clip(np.ceil(nail.outline.max(axis=0)) + 1, 0, (width, height)).astype(
+            int
+        )
         # `fillPoly` also fills every pixel that the outline touches, which enlarges small nails.
         canvas = np.zeros(np.array([bottom - top, right - left]) * SUPERSAMPLING_FACTOR, np.uint8)
         if canvas.size == 0:

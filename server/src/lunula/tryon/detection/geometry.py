@@ -57,7 +57,7 @@ def get_upright_matrix(pose: NailPose) -> FloatArray:
     """Return the 2x2 matrix that scales a nail for the refiner and turns its tip upwards."""
     x, y = pose.direction
     scale = REFINER_INPUT_SIDE / (REFINER_CROP_NAIL_SIZES * pose.size)
-    return scale * np.array([[-y, x], [-x, -y]])
+    return np.array([[-y, x], [-x, -y]], np.float64) * scale
 
 
 class ImagePyramid:

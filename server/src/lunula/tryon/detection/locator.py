@@ -114,7 +114,9 @@ def get_score_at(pose: NailPose, proposals: list[Proposal]) -> float:
 def merge_proposals(overview: list[Proposal], detail: list[Proposal]) -> list[Proposal]:
     """Keep each nail's stronger pose, with the mean of its scores in the two views."""
     merged = [
-        Proposal(item.pose, (get_score_at(item.pose, overview) + get_score_at(item.pose, detail)) / 2)
+        Proposal(
+            item.pose, (get_score_at(item.pose, overview) + get_score_at(item.pose, detail)) / 2
+        )
         for item in remove_duplicates(overview + detail)
     ]
     return sorted(merged, key=lambda item: -item.score)

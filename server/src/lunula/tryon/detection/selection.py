@@ -8,11 +8,13 @@ MIN_BEST_CONFIDENCE = 0.7
 """A photo needs one nail this certain; weaker candidates only count beside such a nail."""
 MIN_CONFIDENCE = 0.45
 MAX_OVERLAP_RATIO = 0.4
+MIN_WIDTH = 3
+MAX_LENGTH_TO_WIDTH_RATIO = 10
 
 
 def select_nails(candidates: list[DetectedNail]) -> list[DetectedNail]:
     """Return the accepted candidates in order of descending confidence."""
-    ranked = sorted(candidates, key=lambda nail: -nail.confidence)
+    ranked = sorted(filter(is_drawable, candidates), key=lambda nail: -nail.confidence)
     if not ranked or ranked[0].confidence < MIN_BEST_CONFIDENCE:
         return []
     nails: list[DetectedNail] = []
@@ -21,6 +23,12 @@ def select_nails(candidates: list[DetectedNail]) -> list[DetectedNail]:
         if candidate.confidence >= MIN_CONFIDENCE and not is_duplicate:
             nails.append(candidate)
     return nails
+
+
+def is_drawable(nail: DetectedNail) -> bool:
+    """Reject slivers that the renderer would skip, so that a design always changes the photo."""
+    width, length = sorted(cv2.minAreaRect(nail.outline)[1])
+    return width >= MIN_WIDTH and length <= MAX_LENGTH_TO_WIDTH_RATIO * width
 
 
 def get_overlap_ratio(first: DetectedNail, second: DetectedNail) -> float:

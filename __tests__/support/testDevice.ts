@@ -24,12 +24,15 @@ export interface TestDeviceOptions extends Partial<FakeServer['ledger']> {
 
 const cleanupTasks: (() => void)[] = [];
 
-afterEach(async () => {
+/** Stops every launched app and erases the stored data. Runs after each test. */
+export async function resetTestDevices(): Promise<void> {
   cleanupTasks.splice(0).forEach(cleanUp => cleanUp());
   await flushPromises();
   jest.useRealTimers();
   await createAsyncStorage(DATABASE_NAME).clear();
-});
+}
+
+afterEach(resetTestDevices);
 
 /** Lets all work finish that waits for no timer. Every fake resolves in microtasks. */
 export function flushPromises(): Promise<void> {

@@ -36,6 +36,7 @@ export interface ShareContent {
 }
 
 export interface ShareSheet {
+  /** Shares copies, so the caller may delete the images once this settles. */
   share(content: ShareContent): Promise<'shared' | 'cancelled'>;
 }
 

@@ -35,7 +35,11 @@ export function createSharingService({ platform }: ServiceContext, records: Reco
   ): Promise<ShareOutcome> {
     return exportResult(designId, async resultUri => {
       const cardUri = await viewCapture.captureView(cardRef);
-      return shareSheet.share({ imageUris: [resultUri, cardUri], message });
+      try {
+        return await shareSheet.share({ imageUris: [resultUri, cardUri], message });
+      } finally {
+        await files.deleteTemporaryFile(cardUri).catch(logError);
+      }
     });
   }
 

@@ -5,8 +5,11 @@ const defaultConfig = getDefaultConfig(__dirname);
 /** @type {import('@react-native/metro-config').MetroConfig} */
 const config = {
   resolver: {
-    // Python environments hold thousands of files that Metro would otherwise crawl and watch.
-    blockList: [defaultConfig.resolver.blockList, /[/\\]\.venv[/\\].*/].flat(),
+    // Python environments and training runs hold thousands of files that Metro need not watch.
+    blockList: [
+      defaultConfig.resolver.blockList,
+      /[/\\](\.venv[^/\\]*|training[/\\]runs)[/\\].*/,
+    ].flat(),
   },
 };
 

@@ -1,5 +1,5 @@
 // Names a missing prerequisite in one line, before the slow checks of `npm test` start.
-import { assertServerInstalled, findChromium } from './prerequisites.mjs';
+import { assertServerInstalled, findChromium } from './prerequisites.cjs';
 
 try {
   assertServerInstalled();

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { assertServerInstalled, PYTHON_PATH } from './prerequisites.mjs';
+import { assertServerInstalled, PYTHON_PATH } from './prerequisites.cjs';
 
 const HEALTH_POLL_INTERVAL_MS = 200;
 

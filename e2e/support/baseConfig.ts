@@ -1,7 +1,7 @@
 import type { PlaywrightTestConfig } from '@playwright/test';
 import path from 'node:path';
 
-import { findChromium } from '../../scripts/prerequisites.mjs';
+import { findChromium } from '../../scripts/prerequisites.cjs';
 
 /** Shared by the end-to-end tests, the screenshots and the benchmark. */
 export const baseConfig: PlaywrightTestConfig = {

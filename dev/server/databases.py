@@ -40,8 +40,13 @@ def create_temporary_database() -> Iterator[str]:
         yield database_url
     finally:
         with _connect(database_url, "postgres") as connection:
-            statement = sql.SQL("DROP DATABASE {} WITH (FORCE)")
-            connection.execute(statement.format(sql.Identifier(database_name)))
+            # DROP DATABASE WITH (FORCE) fails for an ordinary role while autovacuum is connected.
+            connection.execute(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                " WHERE datname = %s AND usename = current_user",
+                [database_name],
+            )
+            connection.execute(sql.SQL("DROP DATABASE {}").format(sql.Identifier(database_name)))
 
 
 def _create_database(database_url: str) -> None:

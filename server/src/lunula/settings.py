@@ -6,6 +6,7 @@ from typing import Annotated, Literal, TypeVar
 from limits import parse
 from pydantic import (
     AfterValidator,
+    BeforeValidator,
     EmailStr,
     Field,
     FilePath,
@@ -24,6 +25,7 @@ def _validate_rate_limit(value: str) -> str:
 
 
 RateLimitString = Annotated[str, AfterValidator(_validate_rate_limit)]
+LogLevel = Annotated[Literal["DEBUG", "INFO", "WARNING", "ERROR"], BeforeValidator(str.upper)]
 
 
 def count_available_cpus() -> int:
@@ -44,7 +46,7 @@ class Settings(DatabaseSettings):
     host: str = "127.0.0.1"
     port: int = Field(default=8000, ge=0, le=65535)
     forwarded_allow_ips: str = "127.0.0.1"
-    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    log_level: LogLevel = "INFO"
     shutdown_timeout_seconds: PositiveInt = 30
 
     render_worker_count: PositiveInt = Field(default_factory=count_available_cpus)

@@ -1,8 +1,10 @@
 """Decodes photos to upright sRGB pixels, and encodes results without metadata."""
 
 import struct
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
+from itertools import product
 
 import cv2
 import numpy as np
@@ -29,6 +31,7 @@ TRANSPOSITION_BY_ORIENTATION: dict[object, Image.Transpose] = {
 PARSING_ERRORS = (OSError, SyntaxError, ValueError, TypeError, LookupError, struct.error)
 
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
+PROBE_COLORS = np.array([list(product(range(0, 256, 51), repeat=3))], np.uint8)
 
 
 @dataclass(frozen=True)
@@ -118,9 +121,15 @@ def _normalize_mode(image: Image.Image) -> Image.Image:
 def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
     """Like image viewers, treat an image with an unusable profile as sRGB."""
     if icc_profile:
-        try:
+        with suppress(ImageCms.PyCMSError):
             profile = ImageCms.getOpenProfile(BytesIO(icc_profile))
-            return ImageCms.buildTransform(profile, SRGB_PROFILE, image.mode, "RGB").apply(image)
-        except ImageCms.PyCMSError:
-            pass
+            transform = ImageCms.buildTransform(profile, SRGB_PROFILE, image.mode, "RGB")
+            if image.mode != "RGB" or _changes_colors(transform):
+                return transform.apply(image)
     return image if image.mode == "RGB" else image.convert("RGB")
+
+
+def _changes_colors(transform: ImageCms.ImageCmsTransform) -> bool:
+    """Many photos carry an sRGB profile, whose transform costs more than their decoding."""
+    converted_colors = np.asarray(transform.apply(Image.fromarray(PROBE_COLORS)), np.int16)
+    return bool(np.abs(converted_colors - PROBE_COLORS).max() > 1)

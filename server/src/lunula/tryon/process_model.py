@@ -19,6 +19,8 @@ from lunula.tryon.options import DesignOptions, PhotoKind
 
 CALL_TIMEOUT_SECONDS = 50
 READINESS_TIMEOUT_SECONDS = 10
+# When rendering fills every core, the server process and PostgreSQL go first.
+WORKER_NICENESS = 5
 
 ResultT = TypeVar("ResultT")
 
@@ -88,6 +90,7 @@ def _initialize_worker(locator_weights: bytes, refiner_weights: bytes) -> None:
     # Ctrl-C reaches the whole process group, but the server decides when its workers stop.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     threading.Thread(target=_exit_with_parent, daemon=True).start()
+    os.nice(WORKER_NICENESS)
     cv2.setNumThreads(1)
     _worker_model = NailTryOnModel(NailDetector(locator_weights, refiner_weights))
 

@@ -35,12 +35,16 @@
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="true">
+      <!--
+        With launchMode="singleTask", returning from a banking app through the launcher would close
+        Google Play's purchase sheet and cancel the payment.
+      -->
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
         android:theme="@style/LaunchTheme"
         android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
-        android:launchMode="singleTask"
+        android:launchMode="singleTop"
         android:screenOrientation="portrait"
         android:windowSoftInputMode="adjustResize"
         android:exported="true">

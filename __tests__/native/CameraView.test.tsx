@@ -49,6 +49,12 @@ test('reports a camera that cannot start', async () => {
   expect(onError).toHaveBeenCalledWith(error);
 });
 
+test('uses the Android preview that supports clipping', () => {
+  renderCamera();
+
+  expect(Camera.mock.lastCall[0].implementationMode).toBe('compatible');
+});
+
 test('sets the torch only once the session runs', async () => {
   const { controller } = renderCamera({ isTorchOn: true });
   expect(controller.setTorchMode).not.toHaveBeenCalled();

@@ -40,6 +40,14 @@ test.each([
   expect(request).not.toHaveBeenCalled();
 });
 
+test('isLibraryBlocked is false with add-only access', async () => {
+  check.mockImplementation(async permission =>
+    permission === 'ios.permission.PHOTO_LIBRARY_ADD_ONLY' ? 'granted' : 'blocked',
+  );
+
+  expect(await permissions.isLibraryBlocked()).toBe(false);
+});
+
 test('isLibraryBlocked is false on Android', async () => {
   setAndroidApiLevel(35);
   check.mockResolvedValue('blocked');

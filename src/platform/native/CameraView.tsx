@@ -56,6 +56,8 @@ export function CameraView({ ref, isActive, isTorchOn, onReady, onError, style }
       outputs={[photoOutput]}
       isActive={isActive}
       resizeMode="cover"
+      // Android's default SurfaceView cannot be clipped to rounded corners or faded with a screen.
+      implementationMode="compatible"
       // The phone lies flat above a hand, where the accelerometer cannot tell which way is up.
       orientationSource="interface"
       enableNativeTapToFocusGesture

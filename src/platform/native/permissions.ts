@@ -14,9 +14,18 @@ export const permissions: Permissions = {
     return status === RESULTS.GRANTED || status === RESULTS.UNAVAILABLE ? status : 'denied';
   },
 
-  // Android's photo picker has no permission that could be blocked.
-  isLibraryBlocked: async () =>
-    Platform.OS === 'ios' && (await check(PERMISSIONS.IOS.PHOTO_LIBRARY)) === RESULTS.BLOCKED,
+  async isLibraryBlocked() {
+    // Android's photo picker has no permission that could be blocked.
+    if (Platform.OS !== 'ios') {
+      return false;
+    }
+    // "Add Photos Only" also blocks read access, yet it is all that the app ever asks for.
+    const statuses = await Promise.all([
+      check(PERMISSIONS.IOS.PHOTO_LIBRARY),
+      check(PERMISSIONS.IOS.PHOTO_LIBRARY_ADD_ONLY),
+    ]);
+    return statuses.every(status => status === RESULTS.BLOCKED);
+  },
 
   openSettings: () => openSettings('application'),
 };

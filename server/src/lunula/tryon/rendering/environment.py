@@ -83,9 +83,9 @@ def _draw_window(across: FloatArray, along: FloatArray, patches: FloatArray) -> 
 
 
 def _draw_fill_light(across: FloatArray, along: FloatArray, patches: FloatArray) -> FloatArray:
-    wall = _draw_panel(across + 0.42 + 0.015 * patches, along - 0.02, (0.11, 0.22), 0.012)
+    wall = _draw_panel(across + 0.4 + 0.015 * patches, along + 0.02, (0.085, 0.19), 0.012)
     lamp = _draw_panel(across + 0.27, along + 0.3, (0.045, 0.012), 0.014)
-    return to_float32(wall * (0.014 + 0.045 * smoothstep(-0.6, 0.8, patches)) + 0.5 * lamp)
+    return to_float32(wall * (0.006 + 0.04 * smoothstep(-0.3, 0.9, patches)) + 0.5 * lamp)
 
 
 def _draw_room(across: FloatArray, along: FloatArray, patches: FloatArray) -> FloatArray:

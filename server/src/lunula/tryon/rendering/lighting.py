@@ -19,6 +19,7 @@ from lunula.tryon.rendering.color import (
     compute_luminance,
     compute_median_color,
     create_color,
+    create_pastel,
     get_luminance,
     linearize_image,
 )
@@ -29,7 +30,7 @@ LIGHT_SKIN_ALBEDO = 0.36
 MAX_SKIN_ALBEDO = 0.42
 DEEP_SKIN_ALBEDO = 0.09
 SCENE_WHITE_ALBEDO = 0.62
-SKIN_VARIATION = 0.84
+SKIN_VARIATION = 0.8
 MIN_SKIN_WARMTH = 0.55
 NEUTRAL_WARMTH = 0.06
 """The log red-to-blue ratio up to which the light counts as white."""
@@ -48,7 +49,8 @@ class SceneLight:
     irradiance: FloatArray
     """The linear colour of a white surface at the hand."""
     skin_color: FloatArray
-    """The median skin colour, as photographed."""
+    nail_color: FloatArray
+    """The median colours of the skin and of the old nails, as photographed."""
 
     @property
     def mirror_normal(self) -> FloatArray:
@@ -58,10 +60,15 @@ class SceneLight:
 
     def get_irradiance(self, finger: Finger) -> FloatArray:
         """Scale the irradiance by the brightness of `finger`, so that a shadow stays a shadow."""
-        ratio = get_luminance(finger.skin_color) / get_luminance(self.skin_color)
+        skin_ratio = get_luminance(finger.skin_color) / get_luminance(self.skin_color)
+        nail_ratio = get_luminance(finger.nail_color) / get_luminance(self.nail_color)
+        # A bright nail shows that only the skin is shaded; a dark one may just be an accent colour.
+        ratio = math.sqrt(skin_ratio * clamp(nail_ratio, skin_ratio, max(skin_ratio, 1)))
         # Fingers differ in pigment too, so a small difference is not a shadow.
-        shadow = min(ratio / SKIN_VARIATION, 1) ** 0.85
-        return to_float32(self.irradiance * max(shadow, 0.25))
+        shadow = clamp((ratio / SKIN_VARIATION) ** 0.85, 0.25, 1)
+        return to_float32(
+            self.irradiance * create_pastel(self.skin_color, 0.4 * (1 - shadow), shadow)
+        )
 
 
 def estimate_light(image: RgbImage, fingers: Sequence[Finger]) -> SceneLight:
@@ -79,6 +86,7 @@ def estimate_light(image: RgbImage, fingers: Sequence[Finger]) -> SceneLight:
         hand_axis=hand_axis,
         irradiance=_estimate_tint(skin_color, scene_white) * exposure,
         skin_color=skin_color,
+        nail_color=nail_color,
     )
 
 

@@ -24,9 +24,12 @@ from lunula.tryon.rendering.silhouette import Silhouette
 from lunula.tryon.rendering.skin import compute_color_distance
 
 MAX_CELLS_PER_WIDTH = 40
-NARROW_MARGIN = 0.04
+NARROW_MARGIN = 0.018
 WIDE_MARGIN = 0.085
-"""In nail widths. The wide margin is for polish, which smudges, and for the pale free edge."""
+"""In nail widths. The wide margin is for polish, which smudges, and for an overhanging edge."""
+EXTENSION_MARGIN = 0.17
+"""The detector rounds off the corners of an old extension."""
+MAX_BARE_LIGHTENING = 70
 MIN_CLONED_AREA = 0.06
 """In square nail widths. A smaller patch of background passes without texture."""
 SEARCH_RADIUS = 1.7
@@ -45,11 +48,18 @@ def remove_old_nails(image: RgbImage, silhouettes: Sequence[Silhouette]) -> None
 
 
 def _compute_hole_outline(finger: Finger) -> FloatArray:
-    contrast = compute_color_distance(encode_srgb(finger.nail_color), finger.classifier.skin)
-    margin = lerp(NARROW_MARGIN, WIDE_MARGIN, smoothstep(25, 50, contrast)).item()
     hull = resample_polygon(compute_convex_hull(finger.nail.detected_outline), 96)
-    distal = smoothstep(0.6, 0.9, finger.nail.frame.to_local(hull)[:, 1:] / finger.nail.length)
-    return offset_polygon(hull, lerp(margin, WIDE_MARGIN, distal) * finger.full_width + 1.2)
+    x, y = finger.nail.frame.to_local(hull).T[..., None] / finger.full_width
+    # A bare nail on skin leaves no visible fringe, and a margin there would eat the toe's contour.
+    radius = finger.fingertip.compute_radius(x, y)
+    overhang = smoothstep(0.96, 1.08, radius)
+    # On deep skin a bare nail is the lighter of the two, so its brightness alone is not polish.
+    nail_color, skin_color = encode_srgb(finger.nail_color), finger.classifier.skin
+    lightening = np.clip((nail_color - skin_color).mean(), 0, MAX_BARE_LIGHTENING)
+    polish = smoothstep(20, 40, compute_color_distance(nail_color - lightening, skin_color))
+    margin = lerp(NARROW_MARGIN, WIDE_MARGIN, np.maximum(overhang, polish))
+    margin = lerp(margin, EXTENSION_MARGIN, smoothstep(1.25, 1.8, radius))
+    return offset_polygon(hull, margin * finger.full_width + 0.8)
 
 
 def _remove_old_nail(

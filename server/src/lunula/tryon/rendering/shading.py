@@ -11,8 +11,8 @@ from lunula.tryon.rendering.lighting import SceneLight
 from lunula.tryon.rendering.surface import NailSurface
 
 AMBIENT_SHARE = 0.25
-MEDIAN_DIFFUSE = 0.95
-MAX_LIT_DIFFUSE = 1.14
+MEDIAN_DIFFUSE = 0.97
+MAX_LIT_DIFFUSE = 1.22
 WINDOW_TINT = create_color(0.94, 0.98, 1.06)
 
 
@@ -68,6 +68,6 @@ def _compute_diffuse_gain(surface: NailSurface, diffuse: FloatArray) -> float:
 
 def _compute_occlusion(surface: NailSurface, on_bed: FloatArray) -> FloatArray:
     """Darken the border: widely in the groove of the skin folds, narrowly on the free edge."""
-    groove = 0.36 * np.exp(surface.edge_distance * (-1 / 0.06))
-    free_edge = 0.2 * np.exp(surface.edge_distance * (-1 / 0.02))
+    groove = 0.42 * np.exp(surface.edge_distance * (-1 / 0.07))
+    free_edge = 0.26 * np.exp(surface.edge_distance * (-1 / 0.035))
     return to_float32(1 - free_edge - (groove - free_edge) * on_bed)

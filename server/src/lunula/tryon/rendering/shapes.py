@@ -53,7 +53,9 @@ class ShapeProfile:
         min_taper_start = max(MIN_TAPER_START_SHARES[kind] * bed_length, min(0.6, 0.42 * length))
         taper_start = max(min(0.62 * bed_length, length - self.min_taper_length), min_taper_start)
         taper_position = np.clip((y - taper_start) / (length - taper_start), 0, 1)
-        taper = 1 - (1 - self.tip_width) * taper_position**self.taper_exponent
+        # A short taper is more curved, or it would start with a corner.
+        exponent = self.taper_exponent + 0.8 * max(1 - (length - taper_start), 0)
+        taper = 1 - (1 - self.tip_width) * taper_position**exponent
         cap_position = np.clip(1 - (length - y) / min(self.cap_length, length - taper_start), 0, 1)
         return to_float32(taper * (1 - cap_position**self.cap_exponent) ** self.cap_sharpness)
 

@@ -4,9 +4,9 @@ import cv2
 
 from lunula.tryon.nail import DetectedNail
 
-MIN_BEST_CONFIDENCE = 0.7
+MIN_BEST_CONFIDENCE = 0.58
 """A photo needs one nail this certain; weaker candidates only count beside such a nail."""
-MIN_CONFIDENCE = 0.45
+MIN_CONFIDENCE = 0.4
 MAX_OVERLAP_RATIO = 0.4
 MIN_WIDTH = 3
 MAX_LENGTH_TO_WIDTH_RATIO = 10

@@ -19,7 +19,7 @@ FINGER = Finger()
 
 
 @pytest.mark.parametrize("skin_color", [LIGHT_SKIN, DEEP_SKIN])
-@pytest.mark.parametrize("color_hex", ["#F7F3EE", "#F2C4CC", "#B3122E", "#111111"])
+@pytest.mark.parametrize("color_hex", ["#F7F3EE", "#F2C4CC", "#C39576", "#B3122E", "#111111"])
 def test_styles_differ_from_each_other(skin_color, color_hex):
     finger = Finger(skin_color=skin_color)
     images = {
@@ -62,6 +62,16 @@ def test_ombre_fades_from_nude_to_the_color():
 
     assert red_levels == sorted(red_levels, reverse=True)
     assert red_levels[0] - red_levels[-1] > 140
+
+
+@pytest.mark.parametrize("color_hex", ["#E8C4B0", "#D3A294", "#C39576"])
+@pytest.mark.parametrize("skin_color", [LIGHT_SKIN, DEEP_SKIN])
+def test_ombre_is_visible_in_a_nude_color(skin_color, color_hex):
+    finger = Finger(skin_color=skin_color)
+
+    image = render_fingers(finger, style=NailStyle.OMBRE, color_hex=color_hex).image
+
+    assert np.abs(finger.get_row_color(image, 16) - finger.get_row_color(image, 74)).max() > 20
 
 
 def test_aura_is_deepest_in_the_center():

@@ -75,52 +75,61 @@ def _measure_finger(
     )
     patch = blur_planes(to_planar(grid.sample_image(image)), 0.7)
     x, y = grid.x / full_width, grid.y / full_width
-    visible_bed = min(nail.length / full_width, TYPICAL_BED_ASPECT)
+    aspect = nail.length / full_width
+    half_width = nail.width / full_width / 2
+    visible_bed = min(aspect, TYPICAL_BED_ASPECT)
+    bed_rows = np.abs(y - 0.45 * visible_bed) < 0.25 * visible_bed + 1 / CELLS_PER_WIDTH
 
     skin_area = (np.abs(x) < 0.4) & (y > -0.7) & (y < -0.12)
-    nail_area = (np.abs(grid.x) < 0.3 * nail.width + grid.step) & (
-        np.abs(y - 0.45 * visible_bed) < 0.25 * visible_bed + 1 / CELLS_PER_WIDTH
-    )
-    background_area = np.broadcast_to(grid.y > nail.length + 0.4 * full_width, grid.shape)
-    skin, nail_color, background = (
+    nail_area = (np.abs(x) < 0.6 * half_width + 1 / CELLS_PER_WIDTH) & bed_rows
+    background_area = np.broadcast_to(y > aspect + 0.4, grid.shape)
+    skin_color, nail_color, background_color = (
         compute_median_color(patch[:, area]) for area in (skin_area, nail_area, background_area)
     )
+    classifier = SkinClassifier(skin_color, background_color)
+    skin_weights = classifier.classify_pixels(patch)
 
-    classifier = SkinClassifier(skin, background)
-    skin_weight = classifier.classify_pixels(patch)
-    outside = (grid.rasterize_polygon(nail.outline) < 0.5).astype(np.uint8)
-    nail_distance = cv2.distanceTransform(outside, cv2.DIST_L2, cv2.DIST_MASK_3) / CELLS_PER_WIDTH
-    border = (nail_distance > BORDER_MARGINS[0]) & (nail_distance < BORDER_MARGINS[1])
+    border = _find_border(grid, nail)
+    tip_border = border & (y > 0.4 * visible_bed)
+    points = np.stack(np.broadcast_arrays(x, y))[:, tip_border]
     fingertip = _fit_fingertip(
-        np.stack(np.broadcast_arrays(x, y))[:, border & (y > 0.4 * visible_bed)],
-        skin_weight[border & (y > 0.4 * visible_bed)],
-        classifier.reliability,
-        nail.length / full_width,
-        kind,
+        points, skin_weights[tip_border], classifier.reliability, aspect, kind
     )
 
-    # A rolled finger shows a wide skin fold on one side of the nail and none on the other.
     folds = border & (y > 0) & (y < 0.7 * visible_bed)
-    left_fold, right_fold = (
-        skin_weight[folds & side].sum() / max((folds & side).sum(), 1) for side in (x < 0, x > 0)
-    )
-    fold_asymmetry = classifier.reliability * float(left_fold - right_fold)
-    max_roll = min(0.35 + float(np.arccos(nail.width / full_width)), MAX_ROLL_RADIANS)
+    fold_asymmetry = classifier.reliability * _measure_fold_asymmetry(skin_weights, x, folds)
+    max_roll = min(0.35 + float(np.arccos(2 * half_width)), MAX_ROLL_RADIANS)
+
     log_luminance = 2.2 * np.log(compute_luminance(patch) + 8)
     skin_slope = _measure_shading_slope(log_luminance, x + 0.3 * fold_asymmetry, y < -0.15, 0.36)
-    nail_rows = np.abs(y - 0.45 * visible_bed) < 0.25 * visible_bed + 1 / CELLS_PER_WIDTH
-    nail_slope = _measure_shading_slope(log_luminance, x, nail_rows, 0.28 * nail.width / full_width)
+    nail_slope = _measure_shading_slope(log_luminance, x, bed_rows, 0.56 * half_width)
     return Finger(
         nail=nail,
         full_width=full_width,
         fingertip=fingertip,
-        bed_length=min(fingertip.tip_y * full_width, nail.length + MAX_BARE_TIP * full_width),
+        bed_length=min(fingertip.tip_y, aspect + MAX_BARE_TIP) * full_width,
         roll=clamp(1.5 * fold_asymmetry, -1, 1) * max_roll,
-        skin_color=decode_srgb(skin),
+        skin_color=decode_srgb(skin_color),
         nail_color=decode_srgb(nail_color),
         classifier=classifier,
         shading_slope=(skin_slope + nail_slope) / 2,
     )
+
+
+def _find_border(grid: NailGrid, nail: FittedNail) -> NDArray[np.bool_]:
+    outside = (grid.rasterize_polygon(nail.outline) < 0.5).astype(np.uint8)
+    distance = cv2.distanceTransform(outside, cv2.DIST_L2, cv2.DIST_MASK_3) / CELLS_PER_WIDTH
+    return (distance > BORDER_MARGINS[0]) & (distance < BORDER_MARGINS[1])
+
+
+def _measure_fold_asymmetry(
+    skin_weights: FloatArray, x: FloatArray, folds: NDArray[np.bool_]
+) -> float:
+    """Return the left side's share of skin minus the right's; a rolled finger shows one fold."""
+    left_share, right_share = (
+        skin_weights[side].sum() / max(side.sum(), 1) for side in (folds & (x < 0), folds & (x > 0))
+    )
+    return float(left_share - right_share)
 
 
 def _fit_fingertip(

@@ -127,11 +127,8 @@ def _estimate_tint(skin_color: FloatArray, scene_white: FloatArray) -> FloatArra
     white_cast = lerp(0.15 * white_warmth, 0.5 * white_warmth, independence).item()
     warmth = float(np.median([0, skin_excess, white_cast + 0.08 * skin_excess]))
     # No skin is grey or blue, so cool skin proves cool light by itself.
-    warmth = (
-        min(warmth, 0.7 * (skin_warmth - MIN_SKIN_WARMTH))
-        if skin_warmth < MIN_SKIN_WARMTH
-        else warmth
-    )
+    if skin_warmth < MIN_SKIN_WARMTH:
+        warmth = min(warmth, 0.7 * (skin_warmth - MIN_SKIN_WARMTH))
     warmth -= clamp(warmth, -NEUTRAL_WARMTH, NEUTRAL_WARMTH)
     tint = np.exp(create_color(0.35, 0, -0.65) * clamp(warmth, -0.3, 0.4))
     return to_float32(tint / max(get_luminance(tint), 0.96 * tint.max()))

@@ -30,6 +30,7 @@ WIDE_MARGIN = 0.085
 EXTENSION_MARGIN = 0.17
 """The detector rounds off the corners of an old extension."""
 MAX_BARE_LIGHTENING = 70
+"""In sRGB levels."""
 MIN_CLONED_AREA = 0.06
 """In square nail widths. A smaller patch of background passes without texture."""
 SEARCH_RADIUS = 1.7

@@ -4,12 +4,12 @@ import numpy as np
 
 from lunula.tryon.rendering.arrays import evaluate_gaussian, lerp, smoothstep
 from lunula.tryon.rendering.coat import Coat, Palette
-from lunula.tryon.rendering.color import get_luminance, normalize_brightness
+from lunula.tryon.rendering.color import get_luminance, get_whiteness, normalize_brightness
 from lunula.tryon.rendering.surface import NailSurface
 
 
 def create_coat(surface: NailSurface, palette: Palette) -> Coat:
-    base = 0.45 * palette.polish**1.2
+    base = (0.45 + 0.14 * get_whiteness(palette.polish)) * palette.polish**1.2
     hue = normalize_brightness(palette.polish)
     brightness = 0.5 + 0.3 * get_luminance(palette.polish) ** 0.5
 

@@ -14,7 +14,7 @@ def create_coat(surface: NailSurface, palette: Palette) -> Coat:
     # The dye keeps the polish's hue, is purer for a pastel, and is thickest at the border.
     hue = normalize_brightness(palette.polish)
     brightness = palette.polish.max().item() ** 0.7
-    dye = hue ** (1 + 1.2 * hue.min() ** 0.5 * brightness) * brightness + 0.01
+    dye = hue ** (1 + 1.4 * hue.min() * brightness**2) * brightness + 0.01
     thickness = 0.66 + 0.5 * smoothstep(0.24, 0.0, surface.edge_distance) - 0.12 * free_edge
     thickness *= 0.72 + 0.28 * smoothstep(0.0, 0.5, surface.y)
     tint = np.exp(np.log(dye) * thickness)

@@ -40,7 +40,6 @@ export function flushPromises(): Promise<void> {
 }
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
-export type TestApp = Awaited<ReturnType<TestDevice['launchApp']>>;
 
 /** A fake phone and server. Their state survives from one launch of the app to the next. */
 export function createTestDevice({ store, ...ledger }: TestDeviceOptions = {}) {

@@ -57,6 +57,7 @@ export interface CameraViewProps {
   ref?: Ref<CameraViewHandle>;
   isActive: boolean;
   isTorchOn: boolean;
+  /** Called each time the camera starts, which includes `isActive` turning true again. */
   onReady(camera: { hasTorch: boolean }): void;
   /** The camera is missing or could not start. */
   onError(error: Error): void;

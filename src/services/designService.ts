@@ -29,7 +29,7 @@ export function createDesignService(
       return 'saved';
     } catch (error) {
       logError(error);
-      await records.setDesignState(designId, { [field]: design[field] });
+      await records.tryUpdateDesign(designId, { [field]: design[field] });
       return 'failed';
     }
   }

@@ -56,7 +56,7 @@ export function createGenerationService(
     signal: AbortSignal,
   ) {
     try {
-      records.setDesignState(design.id, { creditSource: await reservation });
+      records.tryUpdateDesign(design.id, { creditSource: await reservation });
       await results.fetchResult(design, signal);
       entitlement.refresh();
     } catch (error) {
@@ -122,7 +122,7 @@ export function createGenerationService(
       hasBegun = await beginAttempt(design);
     } finally {
       if (!hasBegun) {
-        await records.setDesignState(design.id, { status, errorCode });
+        await records.tryUpdateDesign(design.id, { status, errorCode });
       }
     }
     return hasBegun ? { status: 'started', designId: design.id } : { status: 'no_credits' };

@@ -78,7 +78,7 @@ export function createRecordService(context: ServiceContext) {
    * Never rejects. If the change cannot be stored, the stored design stays generating or awaiting
    * its refund, and the next launch settles it with the server.
    */
-  async function setDesignState(designId: string, changes: Partial<Design>): Promise<void> {
+  async function tryUpdateDesign(designId: string, changes: Partial<Design>): Promise<void> {
     await updateDesign(designId, changes).catch(logError);
   }
 
@@ -106,7 +106,7 @@ export function createRecordService(context: ServiceContext) {
     updateDraft,
     addDesign,
     updateDesign,
-    setDesignState,
+    tryUpdateDesign,
     removeDesign,
     removeAll,
     deleteFiles,

@@ -22,7 +22,11 @@ export function createRefundService(
   const blockedDesignIds = new Set<string>();
 
   function markFailed(designId: string, errorCode: DesignErrorCode): Promise<void> {
-    return records.setDesignState(designId, { status: 'failed', errorCode, isRefundPending: true });
+    return records.tryUpdateDesign(designId, {
+      status: 'failed',
+      errorCode,
+      isRefundPending: true,
+    });
   }
 
   async function recoverResult(design: Design): Promise<void> {
@@ -49,7 +53,7 @@ export function createRefundService(
     }
     try {
       entitlement.setEntitlement(await api.refundCredit(designId));
-      await records.setDesignState(designId, { isRefundPending: false });
+      await records.tryUpdateDesign(designId, { isRefundPending: false });
     } catch (error) {
       if (!isApiError(error, 'already_committed')) {
         logError(error);

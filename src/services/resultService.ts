@@ -62,7 +62,7 @@ export function createResultService({ platform, api }: ServiceContext, records: 
     }
 
     const result = { fileName, thumbnailFileName: fileName, ...nails };
-    await records.setDesignState(designId, {
+    await records.tryUpdateDesign(designId, {
       status: 'done',
       result,
       errorCode: null,
@@ -70,7 +70,7 @@ export function createResultService({ platform, api }: ServiceContext, records: 
     });
     try {
       await storeThumbnail(result, photo, thumbnailFileName);
-      await records.setDesignState(designId, { result: { ...result, thumbnailFileName } });
+      await records.tryUpdateDesign(designId, { result: { ...result, thumbnailFileName } });
     } catch (error) {
       logError(error);
     }

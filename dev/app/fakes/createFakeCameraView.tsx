@@ -11,7 +11,7 @@ export function createFakeCameraView(
   sceneUri: string,
   takePhoto: () => Promise<string>,
 ) {
-  return function FakeCameraView({ ref, onReady, onError, style }: CameraViewProps) {
+  return function FakeCameraView({ ref, isActive, onReady, onError, style }: CameraViewProps) {
     const behavior = useStore(scenario, state => state.cameraView);
     useImperativeHandle(ref, () => ({ takePhoto }), []);
 
@@ -20,7 +20,11 @@ export function createFakeCameraView(
         ? onError(new Error('The camera did not start because scenario.cameraView=failing'))
         : onReady({ hasTorch: true }),
     );
-    useEffect(() => reportStart(), [behavior]);
+    useEffect(() => {
+      if (isActive) {
+        reportStart();
+      }
+    }, [behavior, isActive]);
 
     if (behavior === 'render_error') {
       throw new Error('The camera view threw because scenario.cameraView=render_error');

@@ -24,8 +24,6 @@ function FakeGradientView({ style, children }: GradientViewProps) {
   return <View style={style}>{children}</View>;
 }
 
-export type FakeServices = ReturnType<typeof createFakeServices>;
-
 /** An in-memory device for Jest. `scenario` controls it and `calls` records what the app did. */
 export function createFakeServices(store: StoreTransaction['store'] = 'app_store') {
   const scenario = createScenarioStore();

@@ -18,9 +18,9 @@ def create_coat(surface: NailSurface, palette: Palette) -> Coat:
     interference = 1 + INTERFERENCE_AMPLITUDES * np.cos(
         6.5 * tilt + 1.2 * surface.along + INTERFERENCE_PHASES
     )
-    pearl = lerp(normalize_brightness(palette.polish), 1.0, 0.42) * interference
+    pearl = lerp(normalize_brightness(palette.polish), 1.0, 0.5) * interference
     lightness = get_luminance(palette.polish) ** 0.5
-    pearl *= 0.55 + 0.3 * lightness
+    pearl *= 0.72 + 0.1 * lightness
     sheen = 0.04 + 0.28 * evaluate_gaussian(np.abs(tilt) - 0.36, 0.14)
     base = (0.6 + 0.14 * lightness) * palette.polish
     return Coat(albedo=base + sheen * pearl, metallic=1.5 * pearl)

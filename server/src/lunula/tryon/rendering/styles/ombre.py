@@ -8,7 +8,7 @@ from lunula.tryon.rendering.coat import Coat, Palette
 from lunula.tryon.rendering.color import get_luminance, mix_pigments, parse_hex_color, spray_pigment
 from lunula.tryon.rendering.surface import NailSurface
 
-PALE_NUDE = parse_hex_color("#F0D2CB")
+PALE_NUDE = parse_hex_color("#E6C0B6")
 DEEP_NUDE = parse_hex_color("#C9958A")
 PALE_LUMINANCE = 0.5
 

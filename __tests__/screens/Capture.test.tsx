@@ -12,6 +12,8 @@ async function openCapture(scenario = {}) {
   return device;
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('Foot switches the tips and the samples', async () => {
   await openCapture();
 
@@ -81,6 +83,7 @@ test('the camera guide switches between left and right', async () => {
 });
 
 test('a camera that fails to start offers the system camera', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   await openCapture({ cameraView: 'failing' });
 
   await pressButtons('Camera', 'Use phone camera');
@@ -89,11 +92,10 @@ test('a camera that fails to start offers the system camera', async () => {
 });
 
 test('a render error shows the fallback, which leads back to Home', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(console, 'error').mockImplementation();
   await openCapture({ cameraView: 'render_error' });
 
   await pressButtons('Camera', 'Back to Home');
 
   expect(screen.getByText('No designs yet')).toBeOnTheScreen();
-  consoleError.mockRestore();
 });

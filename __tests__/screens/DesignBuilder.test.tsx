@@ -104,6 +104,18 @@ test('a double tap on Start makes one design', async () => {
   expect(getButton('Send to nail tech')).toBeOnTheScreen();
 });
 
+test('a double tap on the last Next starts no design', async () => {
+  const { server } = await renderApp(createTestDevice({ packCredits: 10 }));
+  await prepareDesign();
+  await pressControl('tab', 'Length');
+  const frozenClock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+
+  await pressButtons('Next', 'Start design');
+  frozenClock.mockRestore();
+
+  expect(server.countRequests('/designs/reserve')).toBe(0);
+});
+
 test('Start while offline says No connection and keeps the choices', async () => {
   const { scenario } = await renderApp(createTestDevice({ packCredits: 10 }));
   await prepareDesign();

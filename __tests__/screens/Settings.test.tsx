@@ -14,6 +14,17 @@ test('shows the plan, its renewal date and the allowance', async () => {
   expect(screen.getByText('19 of 20 left this month')).toBeOnTheScreen();
 });
 
+test('asks for a new payment method during the grace period', async () => {
+  const device = createTestDevice({ plan: 'monthly' });
+  const entitlement = { ...device.server.getEntitlement(), isInGracePeriod: true };
+  jest.spyOn(device.server, 'getEntitlement').mockReturnValue(entitlement);
+  await renderApp(device);
+
+  await pressButtons('Settings');
+
+  expect(screen.getByText(/renewal payment failed/)).toBeOnTheScreen();
+});
+
 test('a press gives no haptic once Haptics is off', async () => {
   const { platform } = await renderApp();
   await pressButtons('Settings');

@@ -59,7 +59,7 @@ test('every screen', async ({ app, page, launchApp, captureScreen }) => {
   await page
     .getByTestId('slider')
     .last()
-    .dblclick({ position: { x: 200, y: 170 } });
+    .dblclick({ position: { x: 220, y: 110 } });
   await captureScreen('05-result-zoomed', 'Send to nail tech');
   await app.pressButton('Send to nail tech');
   await captureScreen('06-send-brief', 'Your brief');

@@ -59,12 +59,28 @@ test('capture states', async ({ app, page, launchApp, captureScreen }) => {
   await captureScreen('render-error', 'Back to Home');
 });
 
+test('nail check in progress', async ({ app, page, launchApp, captureScreen }) => {
+  await launchApp();
+  // A route that is never fulfilled keeps the request pending.
+  await page.route('**/photos/detect-nails', () => {});
+  await app.chooseSample();
+  await captureScreen('builder-checking', 'Checking…');
+  await page.getByRole('tab', { name: 'Style' }).click();
+  await captureScreen('builder-incomplete', 'Pick a colour');
+});
+
 test('generation states', async ({ app, launchApp, captureScreen }) => {
   await launchApp({ ...WITH_CREDITS, model: 'slow' });
   await app.startDesign();
   await captureScreen('generating', 'Painting your nails');
   await app.pressButton('Cancel');
   await captureScreen('generating-cancelled', 'Nothing was charged');
+
+  await app.pressButton('Retry');
+  await app.getText('Painting your nails').waitFor();
+  await app.restart();
+  await app.pressButton(/Not finished$/);
+  await captureScreen('generating-interrupted', 'This design was interrupted');
 
   await app.setScenario({ network: 'generation_timeout' });
   await app.pressButton('Retry');

@@ -21,7 +21,7 @@ function addMargin(focus: Rectangle, image: Size, marginRatio: number): Rectangl
 /** Centres `focusCenter` as far as possible without uncovering the viewport. */
 function getOffset(imageLength: number, focusCenter: number, viewportLength: number): number {
   const overflow = imageLength - viewportLength;
-  return overflow < 0 ? -overflow / 2 : -clamp(focusCenter - viewportLength / 2, 0, overflow);
+  return overflow < 0 ? -overflow / 2 : clamp(viewportLength / 2 - focusCenter, -overflow, 0);
 }
 
 interface ImageLayoutOptions {

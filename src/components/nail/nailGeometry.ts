@@ -2,7 +2,9 @@ import type { NailLength, NailShape, PhotoKind, Point } from '../../types';
 
 // Nail coordinates: the origin is the middle of the cuticle, and the tip is at y = -height.
 
-const HALF_WIDTH = 50;
+export const NAIL_WIDTH = 100;
+
+const HALF_WIDTH = NAIL_WIDTH / 2;
 const CUTICLE_CURVE_HEIGHT = 42;
 const SAMPLES_PER_CURVE = 14;
 

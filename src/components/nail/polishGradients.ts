@@ -34,9 +34,9 @@ export const CURVATURE_GRADIENT: PolishGradient = {
 export const HIGHLIGHT_GRADIENT: PolishGradient = {
   ...CUTICLE_TO_TIP,
   stops: [
-    [0, colors.white, 0.1],
-    [0.7, colors.white, 0.92],
-    [1, colors.white, 0.95],
+    [0.16, colors.white, 0.1],
+    [0.64, colors.white, 0.92],
+    [0.84, colors.white, 0.95],
   ],
 };
 
@@ -59,7 +59,8 @@ export function createPolishGradient(style: NailStyle, hex: string): PolishGradi
     case 'chrome_glazed':
       return {
         ...LEFT_TO_RIGHT,
-        y2: 0.3,
+        y1: 0.45,
+        y2: 0.55,
         stops: [
           [0.05, mixHex(hex, PEARL, 0.15)],
           [0.26, mixHex(hex, '#FFE9D6', 0.5)],
@@ -111,9 +112,9 @@ export function createPolishGradient(style: NailStyle, hex: string): PolishGradi
       return {
         type: 'linear',
         x1: 0,
-        y1: 0.2,
+        y1: 0.36,
         x2: 1,
-        y2: 0.8,
+        y2: 0.64,
         stops: [
           [0.05, mixHex(darken(hex, 0.1), SHADE, 0.35)],
           [0.36, hex],

@@ -65,7 +65,10 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
   }
 
   async function openCamera() {
-    const permission = await permissions.requestCamera();
+    const permission = await permissions.requestCamera().catch(error => {
+      logError(error);
+      return 'unavailable';
+    });
     if (permission === 'granted') {
       navigation.navigate('Camera', { kind });
       return;

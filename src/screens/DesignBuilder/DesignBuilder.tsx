@@ -4,27 +4,24 @@ import { View } from 'react-native';
 
 import { OptionChips } from '../../components/design/OptionChips/OptionChips';
 import { StoreButton } from '../../components/design/StoreButton/StoreButton';
-import { NailPreview } from '../../components/nail/NailPreview/NailPreview';
 import { BottomBar } from '../../components/ui/BottomBar/BottomBar';
 import { Button } from '../../components/ui/Button/Button';
 import { InlineNotice } from '../../components/ui/InlineNotice/InlineNotice';
 import { Screen, type ScreenScrollView } from '../../components/ui/Screen/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader/ScreenHeader';
-import { Tile } from '../../components/ui/Tile/Tile';
-import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { useStartDesign } from '../../hooks/useStartDesign';
-import { formatBrief } from '../../localization/formatBrief';
-import { formatOption, OPTION_FIELDS } from '../../localization/formatOption';
+import { formatOption, OPTION_FIELDS, type OptionField } from '../../localization/formatOption';
 import { createRestartAction } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppServices, useDraft, usePhoto } from '../../store';
 import type { DesignOptions, Draft, PhotoKind } from '../../types';
-import { styles } from './DesignBuilder.style';
-import { NailCheckButton } from './NailCheckButton/NailCheckButton';
+import { PreviewRow } from './PreviewRow/PreviewRow';
 import { RetakeNotice } from './RetakeNotice/RetakeNotice';
 import { StepOptions } from './StepOptions/StepOptions';
 import { StepTabs } from './StepTabs/StepTabs';
 import { useBuilderSteps } from './useBuilderSteps';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Fills the choices that are still open, for drawing only. */
 function getPreviewOptions(draft: Draft, kind: PhotoKind): DesignOptions {
@@ -39,7 +36,6 @@ function getPreviewOptions(draft: Draft, kind: PhotoKind): DesignOptions {
 export function DesignBuilderScreen({ navigation, route }: ScreenProps<'DesignBuilder'>) {
   const { t } = useTranslation();
   const { setOptions } = useAppServices().draft;
-  const { isCompact, isWide, isLargeText } = useLayoutMetrics();
   const { isStarting, startDesign } = useStartDesign();
   const draft = useDraft();
   const photo = usePhoto(draft.photoId);
@@ -48,14 +44,30 @@ export function DesignBuilderScreen({ navigation, route }: ScreenProps<'DesignBu
     route.params?.isVariation ? 'color' : (firstOpenStep ?? 'style'),
   );
   const scrollRef = useRef<ScreenScrollView>(null);
+  const nextPressTimeRef = useRef(0);
   const kind = photo?.kind ?? 'hand';
   const previewOptions = getPreviewOptions(draft, kind);
-  const regularPreviewHeight = isWide ? 168 : 122;
-  const previewHeight = isCompact ? 84 : regularPreviewHeight;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [step]);
+
+  function goToNextStep(targetStep: OptionField) {
+    nextPressTimeRef.current = Date.now();
+    goToStep(targetStep);
+  }
+
+  function chooseOption(change: Partial<DesignOptions>) {
+    nextPressTimeRef.current = 0;
+    setOptions(change);
+  }
+
+  /** Start replaces Next in the same position, so a double tap on Next must not spend a credit. */
+  function handleStartPress() {
+    if (Date.now() - nextPressTimeRef.current > DOUBLE_TAP_INTERVAL_MS) {
+      startDesign();
+    }
+  }
 
   function changePhoto() {
     navigation.dispatch(createRestartAction('Capture', { kind }));
@@ -63,19 +75,7 @@ export function DesignBuilderScreen({ navigation, route }: ScreenProps<'DesignBu
 
   const toolbar = (
     <View>
-      <View style={[styles.previewRow, isLargeText && styles.stacked]}>
-        {photo && (
-          <NailCheckButton photo={photo} height={previewHeight} onChangePhoto={changePhoto} />
-        )}
-        <Tile
-          accessible
-          role="img"
-          aria-label={t('builder.preview', { brief: formatBrief(previewOptions) })}
-          style={[styles.preview, !isLargeText && styles.previewBesidePhoto]}
-        >
-          <NailPreview kind={kind} {...previewOptions} nailCount={5} height={previewHeight - 8} />
-        </Tile>
-      </View>
+      <PreviewRow photo={photo} kind={kind} options={previewOptions} onChangePhoto={changePhoto} />
       <StepTabs draft={draft} currentStep={step} onSelect={goToStep} />
     </View>
   );
@@ -85,20 +85,18 @@ export function DesignBuilderScreen({ navigation, route }: ScreenProps<'DesignBu
       <OptionChips options={draft} />
       {nextStep ? (
         <Button
-          key="next"
           label={t('builder.next')}
           trailingIcon="arrowRight"
           isDisabled={formatOption(draft, step) === null}
-          onPress={() => goToStep(nextStep)}
+          onPress={() => goToNextStep(nextStep)}
         />
       ) : (
         <Button
-          key="start"
           icon="sparkles"
           label={t('builder.start')}
           isDisabled={firstOpenStep !== undefined || !photo}
           isLoading={isStarting}
-          onPress={startDesign}
+          onPress={handleStartPress}
         />
       )}
     </BottomBar>
@@ -139,7 +137,7 @@ export function DesignBuilderScreen({ navigation, route }: ScreenProps<'DesignBu
         kind={kind}
         draft={draft}
         previewOptions={previewOptions}
-        onChange={setOptions}
+        onChange={chooseOption}
       />
     </Screen>
   );

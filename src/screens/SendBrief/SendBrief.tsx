@@ -26,8 +26,9 @@ function BriefForm({ design }: { design: Design }) {
   const { showToast } = useFeedback();
   const showProblem = useProblemDialog();
   const { isCompact, isLargeText } = useLayoutMetrics();
-  // Where the card alone fills the screen, a field below it would go unnoticed.
-  const isFieldFirst = isCompact || isLargeText;
+  // Where the card alone fills the screen, a field below it would go unnoticed. The order is
+  // fixed at mount, because the keyboard can shrink the window while the user types.
+  const [isFieldFirst] = useState(isCompact || isLargeText);
   const storedBrief = design.briefText ?? formatBrief(design);
   const [brief, setBrief] = useState(storedBrief);
   const [isSharing, setIsSharing] = useState(false);

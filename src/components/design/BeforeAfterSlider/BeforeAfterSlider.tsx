@@ -8,14 +8,14 @@ import {
   type ImageSourcePropType,
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { Icon } from '../../../assets/icons/Icon';
 import { sizes, spacing } from '../../../theme';
 import type { Rectangle, Size } from '../../../types';
 import { Tag } from '../../ui/Tag/Tag';
 import { styles } from './BeforeAfterSlider.style';
-import { INITIAL_POSITION, useSliderGestures } from './useSliderGestures';
+import { INITIAL_POSITION, useSliderGestures, type Zoom } from './useSliderGestures';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_PERCENT = 10;
@@ -24,6 +24,30 @@ const HANDLE_EDGE_DISTANCE = sizes.touchTarget / 2 + spacing.xs;
 interface SliderSide {
   source: ImageSourcePropType;
   label: string;
+}
+
+interface ZoomedImageProps {
+  testID: string;
+  source: ImageSourcePropType;
+  layout: Size | Rectangle;
+  zoom: SharedValue<Zoom>;
+}
+
+function ZoomedImage({ testID, source, layout, zoom }: ZoomedImageProps) {
+  const zoomStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = zoom.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+  return (
+    <Animated.View testID={testID} style={[StyleSheet.absoluteFill, zoomStyle]}>
+      <Image
+        source={source}
+        fadeDuration={0}
+        accessibilityIgnoresInvertColors
+        style={[styles.image, layout]}
+      />
+    </Animated.View>
+  );
 }
 
 interface BeforeAfterSliderProps {
@@ -79,10 +103,6 @@ export function BeforeAfterSlider({
       },
     ],
   }));
-  const zoomStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = zoom.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
@@ -94,14 +114,12 @@ export function BeforeAfterSlider({
   function renderSide(side: SliderSide, name: 'before' | 'after') {
     return (
       <>
-        <Animated.View testID={`slider-${name}-image`} style={[StyleSheet.absoluteFill, zoomStyle]}>
-          <Image
-            source={side.source}
-            fadeDuration={0}
-            accessibilityIgnoresInvertColors
-            style={[styles.image, imageLayout ?? viewport]}
-          />
-        </Animated.View>
+        <ZoomedImage
+          testID={`slider-${name}-image`}
+          source={side.source}
+          layout={imageLayout ?? viewport}
+          zoom={zoom}
+        />
         <Tag
           label={side.label}
           tone="overlay"

@@ -21,7 +21,7 @@ const EDGE_SNAP_DISTANCE = 12;
 const ACTIVATION_OFFSETS: [number, number] = [-6, 6];
 
 /** A scale about the viewport's centre, followed by a translation. */
-type Zoom = {
+export type Zoom = {
   scale: number;
   x: number;
   y: number;

@@ -15,7 +15,8 @@ interface FramedImageProps {
   /** The region to crop to, in pixels of `imageSize`. */
   focus: Rectangle;
   size: Size;
-
+  /** The height at the bottom edge that a label covers. */
+  bottomInset?: number;
   style?: StyleProp<ViewStyle>;
   /** Drawn over the image, in the image's own bounds. */
   renderOverlay?: (layout: Rectangle) => ReactNode;
@@ -27,12 +28,20 @@ export function FramedImage({
   imageSize,
   focus,
   size,
+  bottomInset = 0,
   style,
   renderOverlay,
 }: FramedImageProps) {
   const source = useFileSource(fileName);
-  const layout = getImageLayout({ image: imageSize, focus, viewport: size, maxZoom: MAX_ZOOM });
-  const isLetterboxed = layout.width < size.width || layout.height < size.height;
+  const layout = getImageLayout({
+    image: imageSize,
+    focus,
+    viewport: size,
+    maxZoom: MAX_ZOOM,
+    insets: { top: 0, bottom: bottomInset },
+  });
+  const isLetterboxed =
+    layout.width < size.width || layout.top > 0 || layout.top + layout.height < size.height;
   return (
     <View style={[styles.frame, size, style]}>
       {isLetterboxed && <BlurredBackdrop fileName={fileName} />}

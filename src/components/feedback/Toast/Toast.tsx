@@ -22,10 +22,8 @@ export function Toast({ message, tone }: { message: string; tone: FeedbackTone }
   return (
     <FadeInView style={[styles.container, { top: insets.top + sizes.touchTarget + spacing.lg }]}>
       <View accessible role="alert" style={styles.toast}>
-        <Icon name={TONE_ICONS[tone]} size={20} color="accent" />
-        <AppText variant="bodyStrong" color="ink">
-          {message}
-        </AppText>
+        <Icon name={TONE_ICONS[tone]} size={20} color="highlight" />
+        <AppText variant="bodyStrong">{message}</AppText>
       </View>
     </FadeInView>
   );

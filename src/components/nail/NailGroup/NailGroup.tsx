@@ -10,6 +10,7 @@ import {
   createOutlinePath,
   createRimLightPath,
   createTipPath,
+  NAIL_WIDTH,
   type NailGeometry,
 } from '../nailGeometry';
 import {
@@ -24,12 +25,20 @@ const SHADOW_COLOR = '#5A2E24';
 const SHADOW_STROKE_WIDTHS = [14, 8, 2];
 const SPECKLE_COUNT = 22;
 
-function renderGradient(id: string, gradient: PolishGradient) {
+function renderGradient(id: string, gradient: PolishGradient, { height }: NailGeometry) {
   const stops = gradient.stops.map(([offset, color, opacity = 1]) => (
     <Stop key={offset} offset={offset} stopColor={color} stopOpacity={opacity} />
   ));
   return gradient.type === 'linear' ? (
-    <LinearGradient id={id} x1={gradient.x1} y1={gradient.y1} x2={gradient.x2} y2={gradient.y2}>
+    // In bounding box units, a diagonal gradient has one angle on phones and another in browsers.
+    <LinearGradient
+      id={id}
+      gradientUnits="userSpaceOnUse"
+      x1={(gradient.x1 - 0.5) * NAIL_WIDTH}
+      y1={(gradient.y1 - 1) * height}
+      x2={(gradient.x2 - 0.5) * NAIL_WIDTH}
+      y2={(gradient.y2 - 1) * height}
+    >
       {stops}
     </LinearGradient>
   ) : (
@@ -43,8 +52,8 @@ function renderGradient(id: string, gradient: PolishGradient) {
 function createSpecklePath({ height }: NailGeometry): string {
   return Array.from({ length: SPECKLE_COUNT }, (_, index) => {
     const progress = index / SPECKLE_COUNT - 0.55;
-    const x = progress * 32 + Math.sin(index * 12.9) * 11;
-    return `M${x} ${-height * (0.5 + progress * 0.54)}h0.1`;
+    const x = progress * height * 0.24 + Math.sin(index * 12.9) * 9;
+    return `M${x} ${-height * (0.5 + progress * 0.48)}h0.1`;
   }).join('');
 }
 
@@ -127,9 +136,9 @@ export function NailGroup({ kind, options, transforms }: NailGroupProps) {
   return (
     <G>
       <Defs>
-        {renderGradient(`${id}polish`, polish)}
-        {renderGradient(`${id}curvature`, CURVATURE_GRADIENT)}
-        {renderGradient(`${id}highlight`, HIGHLIGHT_GRADIENT)}
+        {renderGradient(`${id}polish`, polish, geometry)}
+        {renderGradient(`${id}curvature`, CURVATURE_GRADIENT, geometry)}
+        {renderGradient(`${id}highlight`, HIGHLIGHT_GRADIENT, geometry)}
       </Defs>
       {transforms.map(transform => (
         <G key={transform} transform={transform}>

@@ -39,13 +39,12 @@ export function Button({
       style={[styles.button, styles[variant], style]}
     >
       {variant !== 'secondary' && <GradientFill name={variant} borderRadius={radii.button} />}
-      <View style={styles.content}>
-        {isLoading ? <Spinner /> : icon && <Icon name={icon} />}
-        <AppText variant="button" isCentered>
-          {label}
-        </AppText>
-        {trailingIcon && <Icon name={trailingIcon} />}
-      </View>
+      <View style={styles.border} />
+      {isLoading ? <Spinner /> : icon && <Icon name={icon} />}
+      <AppText variant="button" isCentered>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} />}
     </AnimatedPressable>
   );
 }

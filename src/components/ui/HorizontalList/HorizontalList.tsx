@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, type Role } from 'react-native';
+import { ScrollView, View, type Role } from 'react-native';
 
+import { useLayoutMetrics } from '../../../hooks/useLayoutMetrics';
 import { styles } from './HorizontalList.style';
 
 interface HorizontalListProps {
@@ -9,8 +10,15 @@ interface HorizontalListProps {
   children: ReactNode;
 }
 
-/** A row that scrolls through the screen margins. */
+/** A row that scrolls through the screen margins. On a tablet it wraps instead. */
 export function HorizontalList({ gap, role, children }: HorizontalListProps) {
+  if (useLayoutMetrics().isWide) {
+    return (
+      <View role={role} style={[styles.wrapped, { gap }]}>
+        {children}
+      </View>
+    );
+  }
   return (
     <ScrollView
       horizontal

@@ -22,8 +22,6 @@ export const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   multiline: {
-    minHeight: 64,
-    maxHeight: 150,
     paddingTop: spacing.md,
     paddingBottom: 0,
     textAlignVertical: 'top',

@@ -3,9 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useLayoutMetrics } from '../../../hooks/useLayoutMetrics';
 import { colors, MAX_FONT_SCALE } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { styles } from './TextField.style';
+
+const MULTILINE_MIN_HEIGHT = 64;
+/** Of the window's height. Keeps the whole field above the keyboard. */
+const MULTILINE_MAX_HEIGHT_RATIO = 0.2;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -18,6 +23,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 /** A multiline field with a `maxLength` shows a character counter. */
 export function TextField({ label, error, onFocusChange, ...inputProps }: TextFieldProps) {
   const { t } = useTranslation();
+  const { fontScale, windowHeight } = useLayoutMetrics();
   const [isFocused, setIsFocused] = useState(false);
   const { multiline, maxLength, value } = inputProps;
   useAnnouncement(error);
@@ -43,7 +49,16 @@ export function TextField({ label, error, onFocusChange, ...inputProps }: TextFi
           selectionColor={colors.highlight}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
-          style={[styles.input, multiline && styles.multiline]}
+          style={[
+            styles.input,
+            multiline && [
+              styles.multiline,
+              {
+                minHeight: MULTILINE_MIN_HEIGHT * fontScale,
+                maxHeight: windowHeight * MULTILINE_MAX_HEIGHT_RATIO,
+              },
+            ],
+          ]}
           {...inputProps}
         />
         {multiline && maxLength !== undefined && (

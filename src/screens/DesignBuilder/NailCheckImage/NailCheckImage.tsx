@@ -7,6 +7,8 @@ import type { NailOutline, Photo, Rectangle, Size } from '../../../types';
 import { getBoundingBox } from '../../../utils/imageLayout';
 import { styles } from './NailCheckImage.style';
 
+const STATUS_TAG_HEIGHT = 26;
+
 interface NailCheckImageProps {
   photo: Photo;
   outlines: readonly NailOutline[];
@@ -55,6 +57,7 @@ export function NailCheckImage({
       imageSize={photo}
       focus={getBoundingBox(outlines.flat())}
       size={size}
+      bottomInset={isThumbnail ? STATUS_TAG_HEIGHT : 0}
       renderOverlay={renderOutlines}
     />
   ) : (

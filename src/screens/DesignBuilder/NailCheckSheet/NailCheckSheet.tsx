@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
@@ -34,11 +35,10 @@ export function NailCheckSheet({ photo, onChangePhoto }: NailCheckSheetProps) {
         outlines={outlines}
         size={{ width: contentWidth, height: windowHeight * IMAGE_HEIGHT_RATIO }}
       />
-      <AppText color="textSecondary">
-        <AppText variant="bodyStrong">{statusText}</AppText>
-        {'\n'}
-        {t(`nailCheck.messages.${verdict}`)}
-      </AppText>
+      <View accessible>
+        <AppText variant="button">{statusText}</AppText>
+        <AppText color="textSecondary">{t(`nailCheck.messages.${verdict}`)}</AppText>
+      </View>
       {isRetakeAdvised ? (
         <>
           <Button icon="camera" label={t('nailCheck.retake')} onPress={changePhoto} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../assets/icons/Icon';
 import { AnimatedPressable } from '../../../components/ui/AnimatedPressable/AnimatedPressable';
 import { AppText } from '../../../components/ui/AppText/AppText';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLayoutMetrics } from '../../../hooks/useLayoutMetrics';
 import { formatOption, OPTION_FIELDS, type OptionField } from '../../../localization/formatOption';
 import type { Draft } from '../../../types';
@@ -18,6 +19,8 @@ interface StepTabsProps {
 export function StepTabs({ draft, currentStep, onSelect }: StepTabsProps) {
   const { t } = useTranslation();
   const { isLargeText } = useLayoutMetrics();
+  useAnnouncement(t(`builder.choose.${currentStep}`));
+
   return (
     <View role="tablist" style={styles.tabs}>
       {OPTION_FIELDS.map((step, index) => {

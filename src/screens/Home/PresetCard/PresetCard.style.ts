@@ -5,7 +5,7 @@ import { radii, spacing } from '../../../theme';
 export const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    width: 136,
+    width: 132,
     justifyContent: 'space-between',
     gap: spacing.xs,
     padding: 10,

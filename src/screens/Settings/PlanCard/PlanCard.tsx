@@ -27,13 +27,18 @@ function PlanSummary() {
     );
   }
 
-  const { plan, planLimit, periodEnd, quotaResetsAt, willRenew } = entitlement;
+  const { plan, planLimit, periodEnd, quotaResetsAt, willRenew, isInGracePeriod } = entitlement;
   return (
     <View style={styles.summary}>
       <AppText variant="heading">
         {t('settings.planName', { name: t(`store.products.${plan}.name`) })}
       </AppText>
-      {periodEnd !== null && (
+      {isInGracePeriod && (
+        <AppText variant="label" color="danger">
+          {t('settings.paymentFailed')}
+        </AppText>
+      )}
+      {!isInGracePeriod && periodEnd !== null && (
         <AppText variant="caption" color="textSecondary">
           {t(willRenew ? 'settings.renews' : 'settings.ends', { date: new Date(periodEnd) })}
         </AppText>

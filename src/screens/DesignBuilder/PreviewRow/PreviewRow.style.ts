@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { radii, spacing } from '../../theme';
+import { radii } from '../../../theme';
 
 export const styles = StyleSheet.create({
-  previewRow: { flexDirection: 'row', gap: 10 },
+  row: { flexDirection: 'row', gap: 10 },
   stacked: { flexDirection: 'column' },
-  preview: { padding: spacing.xs, borderRadius: radii.card },
+  preview: { padding: 6, borderRadius: radii.card },
   previewBesidePhoto: { flex: 1 },
 });

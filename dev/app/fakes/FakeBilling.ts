@@ -49,6 +49,9 @@ export class FakeBilling implements Billing {
 
   async getProducts(): Promise<Product[]> {
     this.assertStoreAvailable();
+    if (this.options.scenario.getState().purchase === 'store_loading') {
+      return new Promise(() => {});
+    }
     return PRODUCT_IDS.map(id => ({
       id,
       displayPrice: `$${TEST_PRICES[id].toFixed(2)}`,

@@ -3,7 +3,15 @@ import { createStore, type StoreApi } from 'zustand';
 /** The values of each simulated device condition. The first is the default. */
 export const SCENARIO_OPTIONS = {
   network: ['online', 'offline', 'server_down', 'generation_timeout', 'lost_response'],
-  purchase: ['succeed', 'cancel', 'fail', 'pending', 'not_allowed', 'store_unavailable'],
+  purchase: [
+    'succeed',
+    'cancel',
+    'fail',
+    'pending',
+    'not_allowed',
+    'store_unavailable',
+    'store_loading',
+  ],
   cameraPermission: ['granted', 'denied', 'unavailable'],
   cameraView: ['working', 'failing', 'render_error'],
   libraryPermission: ['granted', 'blocked'],

@@ -15,7 +15,7 @@ from synthetic.output import write_labels, write_photo
 from synthetic.random_limb import sample_gesture, sample_limb
 from synthetic.random_scene import sample_scene
 
-FOOT_SHARE = 0.65
+FOOT_SHARE = 0.6
 SUBDIVISION_LEVELS = 3
 QUALITY = RenderQuality(sample_count=2, bounce_count=1, has_accurate_denoising=False)
 

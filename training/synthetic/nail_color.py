@@ -29,6 +29,7 @@ class PolishPattern(Enum):
     GROWN_OUT = auto()
     CHIPPED = auto()
     FRENCH = auto()
+    COLORED_TIP = auto()
     GLITTER = auto()
     OMBRE = auto()
     BLOTCHES = auto()
@@ -38,6 +39,7 @@ class PolishPattern(Enum):
 class Polish:
     color: FloatArray
     accent_color: FloatArray
+    accent_opacity: float
     pattern: PolishPattern
 
 
@@ -106,6 +108,10 @@ def _apply_polish(
             return mix_colors(bare_colors, colors, smoothstep(-0.1, 0.1, wear))
         case PolishPattern.FRENCH:
             return mix_colors(bare_colors, FRENCH_TIP_COLOR, smoothstep(-1.4, -1, smile))
+        case PolishPattern.COLORED_TIP:
+            boundary = smile - 0.3 * max(along.max() - plate.bed_length, 0) + 1.5
+            base_colors = mix_colors(bare_colors, polish.accent_color, polish.accent_opacity)
+            return mix_colors(base_colors, colors, smoothstep(-0.2, 0.2, boundary))
         case PolishPattern.GLITTER:
             return mix_colors(colors, FRENCH_TIP_COLOR, rng.random(len(along)) ** 5)
         case PolishPattern.OMBRE:

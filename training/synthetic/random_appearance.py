@@ -11,10 +11,14 @@ from synthetic.scene import Material, Surface, paint_limb
 from synthetic.skin_color import SkinStyle
 from synthetic.textures import sample_color
 
-POLISH_SHARES = {LimbKind.HAND: 0.4, LimbKind.FOOT: 0.25}
-RING_SHARES = {LimbKind.HAND: 0.3, LimbKind.FOOT: 0.03}
+POLISH_SHARES = {LimbKind.HAND: 0.55, LimbKind.FOOT: 0.25}
+RING_SHARES = {LimbKind.HAND: 0.45, LimbKind.FOOT: 0.03}
 HAIR_SHARES = {LimbKind.HAND: 0.1, LimbKind.FOOT: 0.35}
-PATTERN_SHARES = [0.62, 0.1, 0.07, 0.07, 0.05, 0.04, 0.05]
+# In the order of PolishPattern.
+PATTERN_SHARES = {
+    LimbKind.HAND: [0.28, 0.04, 0.03, 0.18, 0.22, 0.07, 0.09, 0.09],
+    LimbKind.FOOT: [0.62, 0.1, 0.07, 0.07, 0.02, 0.05, 0.03, 0.04],
+}
 CUFF_SHARE = 0.45
 
 
@@ -38,7 +42,7 @@ def sample_limb_surfaces(rng: Random, limb: Limb, skin_tone: float) -> list[Surf
     nail_styles = _sample_bare_nails(rng, limb.kind)
     nail_material = Material(rng.uniform(0.2, 0.5), rng.uniform(0.35, 0.7))
     if rng.random() < POLISH_SHARES[limb.kind]:
-        nail_styles = _add_polish(rng, nail_styles)
+        nail_styles = _add_polish(rng, limb.kind, nail_styles)
         roughness = rng.uniform(0.06, 0.25) if rng.random() < 0.88 else 0.55
         nail_material = Material(roughness, metallic=0.7 * (rng.random() < 0.08))
 
@@ -46,6 +50,7 @@ def sample_limb_surfaces(rng: Random, limb: Limb, skin_tone: float) -> list[Surf
     for build_accessory, share in (
         (build_cuff, CUFF_SHARE),
         (build_ring, RING_SHARES[limb.kind]),
+        (build_ring, RING_SHARES[limb.kind] / 2),
         (build_hair, HAIR_SHARES[limb.kind]),
     ):
         if rng.random() < share:
@@ -75,9 +80,11 @@ def _sample_bare_nails(rng: Random, kind: LimbKind) -> list[NailStyle]:
     ]
 
 
-def _add_polish(rng: Random, styles: list[NailStyle]) -> list[NailStyle]:
-    pattern = list(PolishPattern)[rng.choice(len(PolishPattern), p=PATTERN_SHARES)]
-    polish = Polish(_sample_polish_color(rng), _sample_polish_color(rng), pattern)
+def _add_polish(rng: Random, kind: LimbKind, styles: list[NailStyle]) -> list[NailStyle]:
+    pattern = list(PolishPattern)[rng.choice(len(PolishPattern), p=PATTERN_SHARES[kind])]
+    polish = Polish(
+        _sample_polish_color(rng), _sample_polish_color(rng), rng.choice([0, 0.3, 1]), pattern
+    )
     is_multicolored = rng.random() < 0.12
     return [
         replace(

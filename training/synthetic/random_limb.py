@@ -34,12 +34,13 @@ class Gesture(Enum):
     TOGETHER = auto()
     CURLED = auto()
     FIST = auto()  # Fingertips folded onto the palm, seen from the palm side.
+    HALF_FIST = auto()  # As FIST, but looser, and some fingers may be extended.
     UNDERSIDE = auto()  # An open palm or a sole, which shows no nail.
 
 
 def sample_gesture(rng: Random, kind: LimbKind) -> Gesture:
     is_hand = kind is LimbKind.HAND
-    shares = [0.3, 0.2, 0.22, 0.19, 0.09] if is_hand else [0.15, 0.4, 0.405, 0, 0.045]
+    shares = [0.16, 0.14, 0.15, 0.22, 0.25, 0.08] if is_hand else [0.15, 0.4, 0.405, 0, 0, 0.045]
     return list(Gesture)[rng.choice(len(Gesture), p=shares)]
 
 
@@ -67,7 +68,7 @@ def sample_limb(rng: Random, template: LimbTemplate, gesture: Gesture) -> Limb:
 
 
 def is_palm_up(gesture: Gesture) -> bool:
-    return gesture in (Gesture.FIST, Gesture.UNDERSIDE)
+    return gesture in (Gesture.FIST, Gesture.HALF_FIST, Gesture.UNDERSIDE)
 
 
 def _sample_target_weights(rng: Random, kind: LimbKind) -> dict[str, float]:
@@ -88,16 +89,23 @@ def _sample_fingers(rng: Random, gesture: Gesture) -> list[list[SegmentPose]]:
     spread = rng.uniform(0.3, 1.4) if is_spread else rng.uniform(-0.2, 0.15)
     flexion = rng.uniform((-3, 2, 0), (10, 16, 12))
     thumb_yaw, thumb_flexion = 22 + 22 * spread + rng.normal(0, 5), rng.uniform(-12, 25)
-    thumb_pitch, thumb_roll = rng.uniform(-25, -5), rng.uniform(25, 75)
+    thumb_pitch, thumb_roll = rng.uniform(-25, -5), rng.uniform(30, 85)
     if gesture is Gesture.CURLED:
         spread = rng.uniform(-0.1, 0.8)
         flexion = rng.uniform((0, 20, 10), (25, 50, 30))
-    elif gesture is Gesture.FIST:
+    elif gesture in (Gesture.FIST, Gesture.HALF_FIST):
         flexion = rng.uniform((35, 92, 38), (72, 108, 58))
-        thumb_yaw, thumb_flexion = rng.uniform(28, 50), rng.uniform(0, 45)
-        thumb_pitch, thumb_roll = rng.uniform(-40, -20), rng.uniform(90, 135)
+        thumb_yaw, thumb_flexion = rng.uniform(22, 50), rng.uniform(0, 40)
+        thumb_pitch, thumb_roll = rng.uniform(-55, -25), rng.uniform(85, 135)
     elif gesture is Gesture.UNDERSIDE:
         thumb_roll = rng.uniform(15, 35)
+
+    is_extended = np.zeros(4, dtype=bool)
+    if gesture is Gesture.HALF_FIST:
+        spread = rng.uniform(-0.15, 0.5)
+        flexion *= rng.uniform(0.78, 0.95)
+        is_extended[: rng.choice(4, p=[0.45, 0.25, 0.22, 0.08])] = True
+        is_extended = np.roll(is_extended, rng.choice([0, -1], p=[0.7, 0.3]))
 
     digits = [
         [
@@ -106,8 +114,8 @@ def _sample_fingers(rng: Random, gesture: Gesture) -> list[list[SegmentPose]]:
             SegmentPose(0, -thumb_flexion),
         ]
     ]
-    for closed_yaw, spread_yaw in zip((-1, 0, 1, 2), (11, 0, -10, -23), strict=True):
-        first, second, third = flexion + rng.normal(0, 3.5, 3)
+    for index, (closed_yaw, spread_yaw) in enumerate(((-1, 11), (0, 0), (1, -10), (2, -23))):
+        first, second, third = flexion * (0.1 if is_extended[index] else 1) + rng.normal(0, 3.5, 3)
         yaw = closed_yaw + spread * spread_yaw + rng.normal(0, 1.2)
         digits.append(
             [
@@ -156,8 +164,8 @@ def _sample_fingernails(rng: Random, may_be_long: bool) -> list[NailShape]:
     category = rng.random()
     if category < 0.18 or not may_be_long:  # Bitten or cut to the bed.
         aspect_ratio, tip_inset, free_edge = rng.uniform(0.65, 1.05), rng.uniform(1.8, 3.5), 0.2
-    elif category > 0.62:  # Long, from square to stiletto.
-        width_ratio, free_edge = rng.uniform(0.72, 0.84), rng.uniform(3, 15)
+    elif category > 0.52:  # Long, from square to stiletto.
+        width_ratio, free_edge = rng.uniform(0.72, 0.84), rng.uniform(3, 22)
         pointedness = rng.random()
         tip_roundness = 0.4 + pointedness * (0.6 + free_edge / 6)
         tip_exponent = 3.8 - 2.4 * pointedness

@@ -27,6 +27,7 @@ LONG_SIDE, SHORT_SIDE = 448, 336
 ENVIRONMENT_MAPS = ["city", "courtyard", "forest", "interior", "studio", "sunset"]
 PAIR_SHARE = 0.25
 PAPER_SHARE = 0.25
+CLOSE_UP_SHARES = {LimbKind.HAND: 0.4, LimbKind.FOOT: 0.1}
 FLASH_SHARE = 0.22
 CAMERA_ATTEMPT_COUNT = 12
 MINIMUM_FACING_COSINE = 0.5
@@ -42,11 +43,7 @@ def sample_scene(rng: Random, limb: Limb, gesture: Gesture, photo_paths: Sequenc
     if not is_foot and rng.random() < 0.4:
         floor_height -= rng.uniform(20, 300)
 
-    # The frame holds the digits and a random share of the rest of the hand or foot.
-    nail_points = np.concatenate([plate.centerline_ends for plate in limb.plates])
-    depth = rng.uniform(25, 110) if rng.random() < 0.6 else 250
-    framed = extremity[extremity[:, 1] > nail_points[:, 1].min() - depth]
-    framed = np.concatenate([framed, nail_points])
+    framed = _sample_framed_points(rng, limb, extremity, may_be_close_up=len(placements) == 1)
     framed = np.concatenate([placement.transform_points(framed) for placement in placements])
     for _ in range(CAMERA_ATTEMPT_COUNT):
         camera = _sample_camera(rng, framed, limb, gesture)
@@ -73,7 +70,7 @@ def sample_scene(rng: Random, limb: Limb, gesture: Gesture, photo_paths: Sequenc
 def _sample_placements(rng: Random, limb: Limb, gesture: Gesture) -> list[Placement]:
     matrix = build_rotation()
     if is_palm_up(gesture):
-        matrix = build_rotation(roll=180 + rng.normal(0, 12 if gesture is Gesture.FIST else 5))
+        matrix = build_rotation(roll=180 + rng.normal(0, 5 if gesture is Gesture.UNDERSIDE else 16))
     elif limb.kind is LimbKind.HAND:
         matrix = build_rotation(pitch=rng.uniform(0, 12), roll=rng.normal(-5, 10))
     if limb.kind is LimbKind.FOOT and gesture is Gesture.UNDERSIDE:
@@ -91,12 +88,31 @@ def _sample_placements(rng: Random, limb: Limb, gesture: Gesture) -> list[Placem
     return placements
 
 
+def _sample_framed_points(
+    rng: Random, limb: Limb, extremity: FloatArray, may_be_close_up: bool
+) -> FloatArray:
+    """Return a few neighbouring nails, or all five with a random share of `extremity`."""
+    is_close_up = may_be_close_up and rng.random() < CLOSE_UP_SHARES[limb.kind]
+    first_index = int(rng.integers(3))
+    plates = limb.plates[first_index : first_index + 3] if is_close_up else limb.plates
+    nail_points = np.concatenate([plate.centerline_ends for plate in plates])
+    if is_close_up:
+        distances = np.linalg.norm(extremity[:, None] - nail_points, axis=-1).min(axis=1)
+        is_framed = distances < rng.uniform(12, 28)
+    else:
+        depth = rng.uniform(25, 110) if rng.random() < 0.6 else 250
+        is_framed = extremity[:, 1] > nail_points[:, 1].min() - depth
+    return np.concatenate([extremity[is_framed], nail_points])
+
+
 def _sample_camera(rng: Random, framed: FloatArray, limb: Limb, gesture: Gesture) -> Camera:
     """Aim at `framed`; a positive tilt moves the camera from overhead to beyond the tips."""
     tilt, side = rng.normal(8, 18), rng.normal(0, 17)
     distance = rng.uniform(250, 550)
     if gesture is Gesture.UNDERSIDE:
         tilt, side = rng.normal(-12, 6), rng.normal(0, 6)
+    elif gesture is Gesture.HALF_FIST:
+        tilt = rng.uniform(-15, 40)
     elif limb.kind is LimbKind.HAND and gesture is Gesture.CURLED:
         tilt = rng.uniform(10, 60)
     elif limb.kind is LimbKind.FOOT:

@@ -80,8 +80,8 @@ class ScenarioModel(TryOnModel):
 def _create_fixed_nails(width: int, height: int) -> list[DetectedNail]:
     nails = []
     for index in range(FIXED_NAIL_COUNT):
-        centre = (width * (index + 1) // (FIXED_NAIL_COUNT + 1), height // 3)
-        points = cv2.ellipse2Poly(centre, (width // 30, width // 20), 0, 0, 360, 15)
+        center = (width * (index + 1) // (FIXED_NAIL_COUNT + 1), height // 3)
+        points = cv2.ellipse2Poly(center, (width // 30, width // 20), 0, 0, 360, 15)
         nails.append(DetectedNail(np.array(points, np.float32), np.array([0, -1], np.float32), 1.0))
     return nails
 

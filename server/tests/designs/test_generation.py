@@ -24,7 +24,7 @@ def start_paused_generation(user, model, design_id, **fields):
 
 def test_generation_returns_jpeg_and_spends_one_credit(pack_user, clock):
     response = pack_user.post_generation(pack_user.reserve_design())
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     assert response.headers["Content-Type"] == "image/jpeg"
     assert response.headers["X-Nail-Count"] == "5"
@@ -68,7 +68,7 @@ def test_retry_after_failure_costs_one_credit(pack_user, model):
 def test_replay_is_free_even_at_zero_balance(pack_user, clock):
     design_id = pack_user.create_design()
     pack_user.create_designs(9)
-    clock.advance(days=30)
+    clock.advance_time(days=30)
 
     assert pack_user.post_reservation(design_id).json() == {"source": "pack", "balance": 0}
     assert pack_user.post_generation(design_id).status_code == 200
@@ -146,7 +146,7 @@ def test_refund_during_rendering_withholds_image(pack_user, model):
 def test_expiry_during_rendering_withholds_image(pack_user, model, clock):
     future = start_paused_generation(pack_user, model, pack_user.reserve_design())
 
-    clock.advance(seconds=90)
+    clock.advance_time(seconds=90)
     model.resume_rendering()
 
     assert get_error(future.result()) == (409, "reservation_not_found")

@@ -25,16 +25,18 @@ class ChunkedUpload:
         self.sent_byte_count = 0
         self.is_stalling = False
 
-    def post_to(self, app):
+    def post_request(self, app):
         return asyncio.run(self._send_request(app))
 
     async def _send_request(self, app):
         async with httpx.AsyncClient(transport=httpx.ASGITransport(app)) as client:
             return await client.post(
-                "http://localhost/designs/generate", headers=self.headers, content=self._stream()
+                "http://localhost/designs/generate",
+                headers=self.headers,
+                content=self._stream_body(),
             )
 
-    async def _stream(self):
+    async def _stream_body(self):
         for start in range(0, len(self.body), CHUNK_SIZE):
             self.sent_byte_count += CHUNK_SIZE
             yield self.body[start : start + CHUNK_SIZE]
@@ -107,7 +109,7 @@ def test_oversized_upload_is_refunded_without_reading_rest(
 ):
     upload = ChunkedUpload(pack_user, bytes(30 * MEGABYTE), has_content_length)
 
-    assert get_error(upload.post_to(app)) == (413, "image_too_large")
+    assert get_error(upload.post_request(app)) == (413, "image_too_large")
     assert upload.sent_byte_count <= max_sent_byte_count
     assert pack_user.get_balance() == 10
 
@@ -116,7 +118,7 @@ def test_unauthenticated_upload_is_refused_before_it_is_read(app, pack_user):
     upload = ChunkedUpload(pack_user, PHOTO)
     upload.headers["authorization"] = "Bearer unknown"
 
-    assert get_error(upload.post_to(app)) == (401, "unknown_user")
+    assert get_error(upload.post_request(app)) == (401, "unknown_user")
     assert upload.sent_byte_count == 0
 
 
@@ -125,7 +127,7 @@ def test_stalled_upload_times_out_and_is_refunded(app, pack_user, monkeypatch):
     upload = ChunkedUpload(pack_user, bytes(MEGABYTE))
     upload.is_stalling = True
 
-    assert get_error(upload.post_to(app)) == (408, "request_timeout")
+    assert get_error(upload.post_request(app)) == (408, "request_timeout")
     assert pack_user.get_balance() == 10
 
 

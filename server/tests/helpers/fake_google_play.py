@@ -106,7 +106,8 @@ class FakeGooglePlay:
 
     def get_expiry_time(self, receipt):
         items = self.get_purchase(receipt)["lineItems"]
-        return max(datetime.fromisoformat(i["expiryTime"]) for i in items if "expiryTime" in i)
+        expiry_times = [item["expiryTime"] for item in items if "expiryTime" in item]
+        return max(map(datetime.fromisoformat, expiry_times))
 
     def is_acknowledged(self, receipt):
         state = self.get_purchase(receipt)["acknowledgementState"]

@@ -23,5 +23,6 @@ def create_display_p3_profile():
     for signature, colorant in DISPLAY_P3_COLORANTS.items():
         entry_offset = profile.index(signature, TAG_TABLE_OFFSET)
         (data_offset,) = struct.unpack_from(">I", profile, entry_offset + 4)
-        struct.pack_into(">3i", profile, data_offset + 8, *(round(v * 65536) for v in colorant))
+        fixed_point_values = [round(value * 65536) for value in colorant]
+        struct.pack_into(">3i", profile, data_offset + 8, *fixed_point_values)
     return bytes(profile)

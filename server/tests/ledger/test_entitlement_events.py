@@ -46,7 +46,7 @@ def test_expired_reservation_is_pushed(pack_user, clock, monkeypatch):
     pack_user.reserve_design()
 
     with subscribe_user(pack_user) as websocket:
-        clock.advance(seconds=90)
+        clock.advance_time(seconds=90)
         assert websocket.receive_json()["balance"] == 10
 
 

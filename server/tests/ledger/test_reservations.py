@@ -59,7 +59,7 @@ def test_plan_is_spent_before_pack(pack_user, google_play):
 def test_packs_stack_and_do_not_expire(pack_user, google_play, clock):
     pack_user.redeem_receipt(google_play.buy_pack())
     pack_user.create_designs(11)
-    clock.advance(days=3650)
+    clock.advance_time(days=3650)
 
     assert pack_user.get_entitlement()["packCredits"] == 9
 
@@ -94,9 +94,9 @@ def test_refund_returns_credit_to_pack_although_plan_was_bought(pack_user, googl
 
 def test_refund_does_not_add_credit_to_next_window(user, google_play, clock):
     user.redeem_receipt(google_play.buy_plan("lunula.yearly"))
-    clock.advance(days=31, seconds=-10)
+    clock.advance_time(days=31, seconds=-10)
     design_id = user.reserve_design()
-    clock.advance(seconds=20)
+    clock.advance_time(seconds=20)
     user.create_design()
 
     assert user.post_refund(design_id).json()["balance"] == 19
@@ -106,7 +106,7 @@ def test_refund_after_plan_change_does_not_add_credit_to_new_plan(user, google_p
     receipt = google_play.buy_plan("lunula.weekly")
     user.redeem_receipt(receipt)
     design_id = user.reserve_design()
-    clock.advance(seconds=10)
+    clock.advance_time(seconds=10)
     user.redeem_receipt(google_play.replace_plan(receipt, "lunula.monthly", "CHARGE_FULL_PRICE"))
     user.create_design()
 
@@ -116,15 +116,15 @@ def test_refund_after_plan_change_does_not_add_credit_to_new_plan(user, google_p
 def test_reservation_stops_counting_after_90_seconds(pack_user, clock):
     pack_user.reserve_design()
 
-    clock.advance(seconds=89)
+    clock.advance_time(seconds=89)
     assert pack_user.get_balance() == 9
-    clock.advance(seconds=1)
+    clock.advance_time(seconds=1)
     assert pack_user.get_balance() == 10
 
 
 def test_expired_design_can_be_reserved_again(pack_user, clock):
     design_id = pack_user.reserve_design()
-    clock.advance(seconds=90)
+    clock.advance_time(seconds=90)
 
     pack_user.post_reservation(design_id).raise_for_status()
 
@@ -134,9 +134,9 @@ def test_expired_design_can_be_reserved_again(pack_user, clock):
 
 def test_process_with_slower_clock_cannot_commit_reused_credit(pack_user, services, clock):
     attempt = services.ledger.get_attempt(pack_user.public_id, pack_user.reserve_design())
-    clock.advance(seconds=90)
+    clock.advance_time(seconds=90)
     pack_user.reserve_design()
-    clock.advance(seconds=-5)
+    clock.advance_time(seconds=-5)
 
     with pytest.raises(ApiError, match="has no reservation"):
         services.ledger.commit_credit(attempt, b"digest")

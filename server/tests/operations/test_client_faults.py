@@ -26,7 +26,7 @@ def send_generation(user, design_id, image, body_fraction=1.0):
 
 def test_client_gone_mid_upload_is_not_charged(live_user, image, model, clock):
     send_generation(live_user, live_user.reserve_design(), image, body_fraction=0.5).close()
-    clock.advance(seconds=90)
+    clock.advance_time(seconds=90)
 
     assert live_user.get_balance() == 10
     assert model.render_count == 0

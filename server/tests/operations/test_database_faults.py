@@ -56,7 +56,7 @@ def test_outage_at_commit_withholds_image_and_charges_nothing(pack_user, proxy, 
 
     assert get_error(future.result()) == DATABASE_UNAVAILABLE
     proxy.start_database()
-    clock.advance(seconds=90)
+    clock.advance_time(seconds=90)
     assert pack_user.get_balance() == 10
 
 

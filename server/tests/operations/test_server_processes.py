@@ -100,7 +100,7 @@ def test_server_killed_mid_render_costs_nothing(rendering, services, clock):
     with pytest.raises(httpx.TransportError):
         future.result()
     clock.now = datetime.now(UTC)
-    clock.advance(seconds=90)
+    clock.advance_time(seconds=90)
     assert services.ledger.get_entitlement(user.public_id).balance == 10
 
 
@@ -114,5 +114,5 @@ def test_sigterm_finishes_design_in_progress(rendering, services, clock, tmp_pat
     assert future.result().status_code == 200
     server.process.wait(TIMEOUT_SECONDS)
     clock.now = datetime.now(UTC)
-    clock.advance(seconds=90)
+    clock.advance_time(seconds=90)
     assert services.ledger.get_entitlement(user.public_id).balance == 9

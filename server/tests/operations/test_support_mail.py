@@ -2,11 +2,12 @@ import os
 from uuid import uuid4
 
 import pytest
+from celery.beat import Scheduler
 from celery.contrib.testing.worker import start_worker
 
 from lunula.jobs import Job
 from lunula.support.mailer import SmtpMailer
-from lunula.worker import CeleryJobQueue, create_celery_app, register_job_task
+from lunula.worker import TASK_NAME, CeleryJobQueue, create_celery_app, register_job_task
 from tests.helpers.api_user import get_error
 from tests.helpers.concurrency import TIMEOUT_SECONDS, run_in_parallel, wait_until
 
@@ -74,7 +75,7 @@ def test_request_is_sent_once_after_mail_server_returns(
     services.support.send_pending_requests(SmtpMailer(unreachable_settings))
 
     for _ in range(2):
-        clock.advance(minutes=5)
+        clock.advance_time(minutes=5)
         run_in_parallel([lambda: services.support.send_pending_requests(mailer)] * 3)
 
     assert len(inbox.envelopes) == 1
@@ -93,9 +94,11 @@ def test_request_is_accepted_and_kept_while_redis_is_down(
 
 
 def test_every_job_is_scheduled(production_settings):
-    schedule = create_celery_app(production_settings.redis_url).conf.beat_schedule
+    scheduler = Scheduler(create_celery_app(production_settings.redis_url))
 
-    assert {entry["args"][0] for entry in schedule.values()} == set(Job)
+    entries = [entry for entry in scheduler.schedule.values() if entry.task == TASK_NAME]
+
+    assert {entry.args[0] for entry in entries} == set(Job)
 
 
 @pytest.mark.skipif(not os.environ.get("REDIS_URL"), reason="REDIS_URL is not set")

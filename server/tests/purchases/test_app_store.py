@@ -98,7 +98,7 @@ def test_upgrade_sets_anchor(user, app_store, clock):
     receipt = app_store.buy_plan("lunula.weekly")
     user.redeem_receipt(receipt)
     user.create_designs(2)
-    clock.advance(days=2)
+    clock.advance_time(days=2)
 
     entitlement = user.redeem_receipt(app_store.buy_plan_again(receipt, "lunula.monthly"))
 
@@ -107,10 +107,10 @@ def test_upgrade_sets_anchor(user, app_store, clock):
 
 def test_receipt_from_before_upgrade_keeps_new_plan_and_usage(user, app_store, clock):
     old_receipt = app_store.buy_plan("lunula.weekly")
-    clock.advance(days=2)
+    clock.advance_time(days=2)
     user.redeem_receipt(app_store.buy_plan_again(old_receipt, "lunula.monthly"))
     user.create_design()
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     entitlement = user.redeem_receipt(old_receipt)
 
@@ -120,7 +120,7 @@ def test_receipt_from_before_upgrade_keeps_new_plan_and_usage(user, app_store, c
 def test_downgrade_takes_effect_at_renewal(user, app_store, clock):
     receipt = app_store.buy_plan("lunula.monthly")
     user.redeem_receipt(receipt)
-    clock.advance(days=31)
+    clock.advance_time(days=31)
     app_store.renew_plan(receipt, "lunula.weekly")
 
     entitlement = user.get_entitlement()
@@ -133,7 +133,7 @@ def test_purchase_soon_after_refund_opens_new_window(user, app_store, clock):
     user.redeem_receipt(receipt)
     user.create_designs(5)
     app_store.refund_purchase(receipt)
-    clock.advance(minutes=5)
+    clock.advance_time(minutes=5)
 
     assert user.redeem_receipt(app_store.buy_plan_again(receipt))["balance"] == 5
 
@@ -143,10 +143,10 @@ def test_grace_period_serves_until_its_end(user, app_store, clock):
     user.redeem_receipt(receipt)
     app_store.start_grace_period(receipt, days=6)
 
-    clock.advance(days=8)
+    clock.advance_time(days=8)
     entitlement = user.get_entitlement()
     assert (entitlement["isInGracePeriod"], entitlement["balance"]) == (True, 5)
-    clock.advance(days=5)
+    clock.advance_time(days=5)
     assert user.get_entitlement()["plan"] == "none"
 
 
@@ -154,7 +154,7 @@ def test_payment_in_grace_period_keeps_usage(user, app_store, clock):
     receipt = app_store.buy_plan("lunula.weekly")
     user.redeem_receipt(receipt)
     app_store.start_grace_period(receipt, days=6)
-    clock.advance(days=8)
+    clock.advance_time(days=8)
     user.create_designs(2)
 
     app_store.renew_plan(receipt)
@@ -169,7 +169,7 @@ def test_slow_store_response_does_not_overwrite_newer_state(
     receipt = app_store.buy_pack()
     stale_time = clock()
     stale_state = store_verifiers[Store.APP_STORE].verify_receipt(ProductId.PACK, receipt["token"])
-    clock.advance(seconds=1)
+    clock.advance_time(seconds=1)
     app_store.refund_purchase(receipt)
     user.redeem_receipt(receipt)
 

@@ -115,7 +115,7 @@ def test_refund_of_plan_before_upgrade_keeps_new_plan(user, app_store, post_noti
     receipt = app_store.buy_plan("lunula.weekly")
     app_store.refund_purchase(receipt)
     refund_notification = app_store.create_notification("REFUND", receipt)
-    clock.advance(days=1)
+    clock.advance_time(days=1)
     user.redeem_receipt(app_store.buy_plan_again(receipt, "lunula.monthly"))
 
     post_notification(refund_notification).raise_for_status()

@@ -13,7 +13,7 @@ def weekly_receipt(user, google_play, clock):
     receipt = google_play.buy_plan("lunula.weekly")
     user.redeem_receipt(receipt)
     user.create_designs(2)
-    clock.advance(days=2)
+    clock.advance_time(days=2)
     return receipt
 
 
@@ -88,7 +88,7 @@ def test_payment_in_grace_period_keeps_usage(user, google_play, weekly_receipt, 
     line_item = google_play.get_purchase(weekly_receipt)["lineItems"][0]
     line_item["expiryTime"] = (renewal_time + timedelta(days=3)).isoformat()
     google_play.set_state(weekly_receipt, "IN_GRACE_PERIOD")
-    clock.advance(days=6)
+    clock.advance_time(days=6)
     user.create_design()
 
     google_play.renew_plan(weekly_receipt, period_start=renewal_time)
@@ -108,10 +108,10 @@ def test_days_carried_over_by_upgrade_open_no_window(user, google_play, weekly_r
     user.redeem_receipt(receipt)
     user.create_design()
 
-    clock.advance(days=35)
+    clock.advance_time(days=35)
     assert user.get_balance() == 19
     google_play.renew_plan(receipt)
-    clock.advance(days=7)
+    clock.advance_time(days=7)
     assert user.get_balance() == 20
 
 
@@ -140,7 +140,7 @@ def test_deferred_change_takes_effect_at_renewal(user, google_play, weekly_recei
     assert get_plan_and_balance(entitlement) == ("weekly", 3)
     assert entitlement["willRenew"] is True
     google_play.renew_plan(receipt)
-    clock.advance(days=5)
+    clock.advance_time(days=5)
     entitlement = user.get_entitlement()
     assert (entitlement["balance"], entitlement["quotaResetsAt"]) == (20, "2027-04-17T12:00:00Z")
 
@@ -153,7 +153,7 @@ def test_uncharged_change_grants_nothing_until_renewal(
 
     assert get_plan_and_balance(user.redeem_receipt(receipt)) == ("weekly", 3)
     google_play.renew_plan(receipt)
-    clock.advance(days=5)
+    clock.advance_time(days=5)
     assert get_plan_and_balance(user.get_entitlement()) == ("monthly", 20)
 
 
@@ -161,7 +161,7 @@ def test_time_credit_from_yearly_plan_does_not_reset_quota(user, google_play, cl
     yearly_receipt = google_play.buy_plan("lunula.yearly")
     user.redeem_receipt(yearly_receipt)
     user.create_design()
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     receipt = google_play.replace_plan(yearly_receipt, "lunula.monthly", "WITH_TIME_PRORATION")
 
@@ -188,6 +188,6 @@ def test_access_token_is_reused_until_it_expires(user, google_play, clock):
     user.redeem_receipt(google_play.buy_pack())
     assert google_play.token_request_count == 1
 
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
     user.redeem_receipt(google_play.buy_pack())
     assert google_play.token_request_count == 2

@@ -12,10 +12,10 @@ def execute_job(services):
 def test_reconciliation_records_renewal_near_expiry(user, google_play, clock, execute_job):
     receipt = google_play.buy_plan("lunula.weekly")
     user.redeem_receipt(receipt)
-    clock.advance(days=6, hours=23)
+    clock.advance_time(days=6, hours=23)
     execute_job(Job.RECONCILE_SUBSCRIPTIONS)
     google_play.renew_plan(receipt)
-    clock.advance(minutes=30)
+    clock.advance_time(minutes=30)
 
     execute_job(Job.RECONCILE_SUBSCRIPTIONS)
 
@@ -26,7 +26,7 @@ def test_reconciliation_finds_cancellation_within_one_day(user, google_play, clo
     receipt = google_play.buy_plan("lunula.yearly")
     user.redeem_receipt(receipt)
     google_play.cancel_plan(receipt)
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     execute_job(Job.RECONCILE_SUBSCRIPTIONS)
 
@@ -37,12 +37,12 @@ def test_reconciliation_continues_after_store_failure(
     user, other_user, app_store, google_play, clock, execute_job
 ):
     other_user.redeem_receipt(app_store.buy_plan("lunula.yearly"))
-    clock.advance(seconds=1)
+    clock.advance_time(seconds=1)
     receipt = google_play.buy_plan("lunula.yearly")
     user.redeem_receipt(receipt)
     google_play.cancel_plan(receipt)
     app_store.failure = 500
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     execute_job(Job.RECONCILE_SUBSCRIPTIONS)
 
@@ -59,7 +59,7 @@ def test_subscription_that_store_no_longer_lists_is_checked_once(
     google_play.purchase_request_count = 0
 
     for _ in range(2):
-        clock.advance(days=70)
+        clock.advance_time(days=70)
         execute_job(Job.RECONCILE_SUBSCRIPTIONS)
         assert user.post_reservation().status_code == 402
 
@@ -113,7 +113,7 @@ def test_voided_current_order_ends_plan_until_next_payment(user, google_play, cl
 
     assert user.redeem_receipt(receipt)["plan"] == "none"
     google_play.renew_plan(receipt)
-    clock.advance(days=7)
+    clock.advance_time(days=7)
     assert user.get_balance() == 5
 
 

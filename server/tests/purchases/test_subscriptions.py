@@ -48,7 +48,7 @@ def test_purchase_starts_plan(
 
 
 def test_reposted_receipt_does_not_reset_quota(user, exhausted_weekly_receipt, clock):
-    clock.advance(days=3)
+    clock.advance_time(days=3)
 
     user.redeem_receipt(exhausted_weekly_receipt)
 
@@ -59,7 +59,7 @@ def test_unused_designs_do_not_roll_over(user, store, clock):
     user.redeem_receipt(store.buy_plan("lunula.yearly"))
     user.create_designs(2)
 
-    clock.advance(days=31)
+    clock.advance_time(days=31)
 
     assert user.get_balance() == 20
 
@@ -68,7 +68,7 @@ def test_renewal_is_found_without_worker_or_notification(
     user, store, exhausted_weekly_receipt, clock
 ):
     store.renew_plan(exhausted_weekly_receipt)
-    clock.advance(days=7)
+    clock.advance_time(days=7)
 
     assert user.post_reservation().json() == {"source": "plan", "balance": 4}
 
@@ -76,22 +76,22 @@ def test_renewal_is_found_without_worker_or_notification(
 def test_renewal_is_found_before_pack_credit_is_spent(user, store, exhausted_weekly_receipt, clock):
     user.redeem_receipt(store.buy_pack())
     store.renew_plan(exhausted_weekly_receipt)
-    clock.advance(days=7)
+    clock.advance_time(days=7)
 
     assert user.post_reservation().json()["source"] == "plan"
 
 
 def test_late_renewal_is_found_before_refusal(user, store, exhausted_weekly_receipt, clock):
-    clock.advance(days=7)
+    clock.advance_time(days=7)
     assert user.get_entitlement()["plan"] == "none"
     store.renew_plan(exhausted_weekly_receipt)
-    clock.advance(seconds=10)
+    clock.advance_time(seconds=10)
 
     assert user.post_reservation().json() == {"source": "plan", "balance": 4}
 
 
 def test_early_renewal_does_not_open_window_early(user, store, exhausted_weekly_receipt, clock):
-    clock.advance(days=6, hours=1)
+    clock.advance_time(days=6, hours=1)
     store.renew_plan(exhausted_weekly_receipt)
 
     assert user.redeem_receipt(exhausted_weekly_receipt)["balance"] == 0
@@ -118,7 +118,7 @@ def test_unpolled_renewals_keep_anchor_on_31st(user, app_store, clock):
 
 
 def test_payment_after_lapse_sets_anchor(user, store, exhausted_weekly_receipt, clock):
-    clock.advance(days=10)
+    clock.advance_time(days=10)
     store.renew_plan(exhausted_weekly_receipt, period_start=clock())
 
     entitlement = user.get_entitlement()
@@ -131,17 +131,17 @@ def test_cancelled_plan_lasts_until_period_end(pack_user, store, clock):
     store.cancel_plan(receipt)
     pack_user.redeem_receipt(receipt)
 
-    clock.advance(days=7, seconds=-1)
+    clock.advance_time(days=7, seconds=-1)
     entitlement = pack_user.get_entitlement()
     assert (entitlement["plan"], entitlement["willRenew"]) == ("weekly", False)
-    clock.advance(seconds=1)
+    clock.advance_time(seconds=1)
     entitlement = pack_user.get_entitlement()
     assert (entitlement["plan"], entitlement["balance"]) == ("none", 10)
 
 
 def test_expired_receipt_grants_nothing(user, store, clock):
     receipt = store.buy_plan("lunula.weekly")
-    clock.advance(days=8)
+    clock.advance_time(days=8)
 
     assert user.redeem_receipt(receipt)["balance"] == 0
 
@@ -162,7 +162,7 @@ def test_store_outage_grants_nothing_and_loses_nothing(user, store, failure):
 
 @pytest.mark.usefixtures("exhausted_weekly_receipt")
 def test_outage_at_due_renewal_is_retryable_error(user, store, clock):
-    clock.advance(days=7)
+    clock.advance_time(days=7)
     store.failure = httpx.ReadTimeout("timed out")
 
     assert get_error(user.post_reservation()) == (503, "store_unavailable")
@@ -171,7 +171,7 @@ def test_outage_at_due_renewal_is_retryable_error(user, store, clock):
 
 def test_outage_at_due_renewal_leaves_pack_usable(pack_user, store, clock):
     pack_user.redeem_receipt(store.buy_plan("lunula.weekly"))
-    clock.advance(days=7)
+    clock.advance_time(days=7)
     store.failure = 503
 
     assert pack_user.post_reservation().json() == {"source": "pack", "balance": 9}
@@ -181,7 +181,7 @@ def test_outage_after_cancelled_plan_ends_returns_402(user, store, clock):
     receipt = store.buy_plan("lunula.weekly")
     store.cancel_plan(receipt)
     user.redeem_receipt(receipt)
-    clock.advance(days=7)
+    clock.advance_time(days=7)
     store.failure = 503
 
     assert get_error(user.post_reservation()) == (402, "insufficient_credits")

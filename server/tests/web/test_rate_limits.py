@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import func, select
@@ -17,14 +19,14 @@ def post_user(app, address):
 @pytest.mark.settings(rate_limit_user_creation="2/hour")
 def test_limit_lifts_after_retry_after(client, clock):
     client.post("/users")
-    clock.advance(minutes=10)
+    clock.advance_time(minutes=10)
     client.post("/users")
 
     response = client.post("/users")
 
     assert get_error(response) == RATE_LIMITED
     assert response.headers["Retry-After"] == "3000"
-    clock.advance(seconds=3000)
+    clock.advance_time(seconds=3000)
     assert client.post("/users").status_code == 201
 
 
@@ -57,7 +59,7 @@ def test_limited_purchase_can_be_posted_later(pack_user, google_play, clock):
     receipt = google_play.buy_pack()
 
     assert get_error(pack_user.post_receipt(receipt)) == RATE_LIMITED
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
     assert pack_user.redeem_receipt(receipt)["balance"] == 20
 
 
@@ -83,9 +85,16 @@ def test_failures_and_replays_share_limit_that_costs_no_credit(pack_user):
     assert pack_user.get_balance() == 9
 
 
+@pytest.mark.settings(rate_limit_unpaid_generation="1/hour", rate_limit_users_per_address=1)
+def test_failures_of_other_user_at_same_address_do_not_block_generation(pack_user, other_user):
+    other_user.post_generation(uuid4())
+
+    assert pack_user.post_generation(pack_user.reserve_design()).status_code == 200
+
+
 def test_job_deletes_only_expired_counters(app, services, engine, clock):
     post_user(app, "192.0.2.1")
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
     post_user(app, "192.0.2.2")
 
     run_job(Job.DELETE_EXPIRED_COUNTERS, services, FakeMailer())

@@ -41,16 +41,17 @@ def run_worker() -> None:
     settings = _configure_process()
     celery_app = create_celery_app(settings.redis_url)
     register_job_task(celery_app, _load_services(settings), SmtpMailer(settings))
-    celery_app.start(
-        ["--quiet", "worker", "--pool=threads", f"--concurrency={WORKER_THREAD_COUNT}"]
-    )
+    worker_options = ["--pool=threads", f"--concurrency={WORKER_THREAD_COUNT}"]
+    celery_app.start(["--quiet", "worker", f"--loglevel={settings.log_level}", *worker_options])
 
 
 def run_scheduler() -> None:
     """Queue the periodic jobs. Run one scheduler for each deployment."""
     from lunula.worker import create_celery_app
 
-    create_celery_app(_configure_process().redis_url).start(["--quiet", "beat"])
+    settings = _configure_process()
+    celery_app = create_celery_app(settings.redis_url)
+    celery_app.start(["--quiet", "beat", f"--loglevel={settings.log_level}"])
 
 
 def apply_migrations() -> None:

@@ -94,11 +94,11 @@ def reserve_design(
     },
 )
 async def generate_design(
-    request: Request, services: CurrentServices, user: CurrentUser, client_address: ClientAddress
+    request: Request, services: CurrentServices, user: CurrentUser
 ) -> Response:
     """Render a reserved design and spend its credit. The same request again is free."""
     async with services.upload_buffer.open_upload(request) as upload:
-        design = await services.designs.generate_design(user.public_id, client_address, upload)
+        design = await services.designs.generate_design(user.public_id, upload)
     headers = {
         NAIL_COUNT_HEADER: str(design.nail_count),
         NAIL_BOUNDS_HEADER: ",".join(map(str, design.bounds)),

@@ -58,10 +58,10 @@ class DesignService:
         )
         return NailDetection.from_result(result)
 
-    async def generate_design(self, user_id: UUID, address: str, upload: Upload) -> GeneratedDesign:
+    async def generate_design(self, user_id: UUID, upload: Upload) -> GeneratedDesign:
         is_unpaid = True
         try:
-            form = await self._read_design_form(user_id, address, upload)
+            form = await self._read_design_form(user_id, upload)
             attempt = await run_in_threadpool(self._ledger.get_attempt, user_id, form.design_id)
             design, is_charged = await self._run_attempt(attempt, form, upload)
             is_unpaid = not is_charged
@@ -72,16 +72,13 @@ class DesignService:
         finally:
             if is_unpaid:
                 await run_in_threadpool(
-                    self._rate_limiter.record_action,
-                    LimitedAction.UNPAID_GENERATION,
-                    address,
-                    user_id,
+                    self._rate_limiter.record_user_action, LimitedAction.UNPAID_GENERATION, user_id
                 )
 
-    async def _read_design_form(self, user_id: UUID, address: str, upload: Upload) -> DesignForm:
+    async def _read_design_form(self, user_id: UUID, upload: Upload) -> DesignForm:
         try:
             await run_in_threadpool(
-                self._rate_limiter.verify_limit, LimitedAction.UNPAID_GENERATION, address, user_id
+                self._rate_limiter.verify_user_limit, LimitedAction.UNPAID_GENERATION, user_id
             )
             return await upload.read_form(DesignForm)
         except ApiError:

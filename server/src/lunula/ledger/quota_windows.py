@@ -58,7 +58,7 @@ def get_quota_reset_time(subscription: Subscription, window: QuotaWindow) -> dat
 def _get_last_window_index(subscription: Subscription) -> int:
     anchor, terms = subscription.anchor, subscription.terms
     if subscription.is_in_grace_period:
-        # Both stores require full service while they retry the payment.
+        # The plan gives full service while the store retries the payment.
         return get_window_index(anchor, terms, subscription.expires_at)
     paid_until = subscription.expires_at + terms.billing_tolerance
     return max(0, get_window_index(anchor, terms, paid_until) - 1)

@@ -56,10 +56,8 @@ class Reconciler:
         subscriptions = self._find_expired_subscriptions(
             user_id, Subscription.checked_at < func.greatest(Subscription.expires_at, retry_time)
         )
-        results = [
-            self._refresh_subscription(item) or not item.will_renew for item in subscriptions
-        ]
-        return all(results)
+        unchecked = [item for item in subscriptions if not self._refresh_subscription(item)]
+        return not any(item.will_renew for item in unchecked)
 
     def reconcile_subscriptions(self) -> None:
         """Check each subscription that is near its expiry, and every other one daily."""

@@ -21,8 +21,6 @@ class LimitedAction(StrEnum):
 
 
 class RateLimiter:
-    """Limits an action for each user and, since users are free to create, for each address."""
-
     def __init__(self, settings: Settings, session_factory: SessionFactory, clock: Clock):
         self._storage = PostgresStorage(session_factory, clock)
         self._strategy = FixedWindowRateLimiter(self._storage)
@@ -39,33 +37,31 @@ class RateLimiter:
     def consume_limit(
         self, action: LimitedAction, address: str, user_id: UUID | None = None
     ) -> None:
-        """Count one action, and raise `rate_limited` if it exceeds a limit."""
-        for limit, subject in self._get_limits(action, address, user_id):
-            if not self._strategy.hit(limit, action, subject):
-                raise self._create_error(action, limit, subject)
+        """Count one action, and raise `rate_limited` if it exceeds a limit.
 
-    def verify_limit(self, action: LimitedAction, address: str, user_id: UUID) -> None:
-        """Raise `rate_limited` if a limit is exhausted, without counting an action."""
-        for limit, subject in self._get_limits(action, address, user_id):
-            if not self._strategy.test(limit, action, subject):
-                raise self._create_error(action, limit, subject)
+        Users are free to create, so a user's action also counts against a limit for the address.
+        """
+        limit = self._limit_by_action[action]
+        limit_by_subject = {address: limit}
+        if user_id is not None:
+            address_limit = type(limit)(limit.amount * self._users_per_address, limit.multiples)
+            limit_by_subject = {str(user_id): limit, address: address_limit}
+        for subject, subject_limit in limit_by_subject.items():
+            if not self._strategy.hit(subject_limit, action, subject):
+                raise self._create_error(action, subject_limit, subject)
 
-    def record_action(self, action: LimitedAction, address: str, user_id: UUID) -> None:
+    def verify_user_limit(self, action: LimitedAction, user_id: UUID) -> None:
+        """Raise `rate_limited` if the user's limit is exhausted, without counting an action."""
+        limit = self._limit_by_action[action]
+        if not self._strategy.test(limit, action, str(user_id)):
+            raise self._create_error(action, limit, str(user_id))
+
+    def record_user_action(self, action: LimitedAction, user_id: UUID) -> None:
         """Count one action that has already happened."""
-        for limit, subject in self._get_limits(action, address, user_id):
-            self._strategy.hit(limit, action, subject)
+        self._strategy.hit(self._limit_by_action[action], action, str(user_id))
 
     def delete_expired_counters(self) -> None:
         self._storage.delete_expired_counters()
-
-    def _get_limits(
-        self, action: LimitedAction, address: str, user_id: UUID | None
-    ) -> list[tuple[RateLimitItem, str]]:
-        limit = self._limit_by_action[action]
-        if user_id is None:
-            return [(limit, address)]
-        address_limit = type(limit)(limit.amount * self._users_per_address, limit.multiples)
-        return [(limit, str(user_id)), (address_limit, address)]
 
     def _create_error(self, action: LimitedAction, limit: RateLimitItem, subject: str) -> ApiError:
         reset_time = self._strategy.get_window_stats(limit, action, subject).reset_time

@@ -42,18 +42,20 @@ class ProcessPoolModel(TryOnModel):
             aiofiles.open(REFINER_WEIGHTS_PATH, "rb") as refiner_file,
         ):
             model = cls(await locator_file.read(), await refiner_file.read(), worker_count)
-        await asyncio.wrap_future(model._submit(os.getpid))
+        await asyncio.wrap_future(model._submit_call(os.getpid))
         return model
 
     def detect_nails(self, image_bytes: bytes, kind: PhotoKind) -> DetectionResult:
-        return self._submit(_detect_nails, image_bytes, kind).result(CALL_TIMEOUT_SECONDS)
+        return self._submit_call(_detect_nails, image_bytes, kind).result(CALL_TIMEOUT_SECONDS)
 
     def generate_design(self, image_bytes: bytes, options: DesignOptions) -> GeneratedDesign:
-        return self._submit(_generate_design, image_bytes, options).result(CALL_TIMEOUT_SECONDS)
+        return self._submit_call(_generate_design, image_bytes, options).result(
+            CALL_TIMEOUT_SECONDS
+        )
 
     def is_ready(self) -> bool:
         try:
-            self._submit(os.getpid).result(READINESS_TIMEOUT_SECONDS)
+            self._submit_call(os.getpid).result(READINESS_TIMEOUT_SECONDS)
         except (BrokenProcessPool, TimeoutError):
             return False
         return True
@@ -61,7 +63,7 @@ class ProcessPoolModel(TryOnModel):
     def close(self) -> None:
         self._executor.shutdown(cancel_futures=True)
 
-    def _submit(self, function: Callable[..., ResultT], *arguments: object) -> Future[ResultT]:
+    def _submit_call(self, function: Callable[..., ResultT], *arguments: object) -> Future[ResultT]:
         with self._executor_lock:
             try:
                 return self._executor.submit(function, *arguments)

@@ -60,20 +60,25 @@ class AppStoreApi:
         self._clock = clock
 
     def fetch_transaction(self, transaction_id: str, is_sandbox: bool) -> str:
-        response = self._fetch("transactions", transaction_id, is_sandbox, TransactionResponse)
+        response = self._fetch_resource(
+            "transactions", transaction_id, is_sandbox, TransactionResponse
+        )
         return response.signed_transaction_info
 
     def fetch_last_transactions(
         self, transaction_id: str, is_sandbox: bool
     ) -> list[LastTransaction]:
-        response = self._fetch("subscriptions", transaction_id, is_sandbox, StatusResponse)
+        response = self._fetch_resource("subscriptions", transaction_id, is_sandbox, StatusResponse)
         return [item for group in response.data for item in group.last_transactions]
 
     def fetch_order_transactions(self, order_id: str) -> list[str]:
         is_sandbox = False  # Only production purchases have an order id.
-        return self._fetch("lookup", order_id, is_sandbox, OrderResponse).signed_transactions or []
+        return (
+            self._fetch_resource("lookup", order_id, is_sandbox, OrderResponse).signed_transactions
+            or []
+        )
 
-    def _fetch(
+    def _fetch_resource(
         self, collection: str, identifier: str, is_sandbox: bool, model: type[ResponseT]
     ) -> ResponseT:
         """Treat a 404 as an outage too: Apple signed the transaction, so it will appear."""

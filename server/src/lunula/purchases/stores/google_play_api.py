@@ -54,33 +54,41 @@ class GooglePlayApi:
         self._cached_token: tuple[str, datetime] | None = None
 
     def fetch_product(self, product_id: ProductId, token: str) -> ProductPurchase:
-        response = self._send("GET", f"purchases/products/{product_id}/tokens/{_escape(token)}")
+        response = self._call_endpoint(
+            "GET", f"purchases/products/{product_id}/tokens/{_escape_segment(token)}"
+        )
         return parse_response(response, ProductPurchase)
 
     def fetch_subscription(self, token: str) -> SubscriptionPurchase:
-        response = self._send("GET", f"purchases/subscriptionsv2/tokens/{_escape(token)}")
+        response = self._call_endpoint(
+            "GET", f"purchases/subscriptionsv2/tokens/{_escape_segment(token)}"
+        )
         return parse_response(response, SubscriptionPurchase)
 
     def fetch_order(self, order_id: str) -> Order:
-        return parse_response(self._send("GET", f"orders/{_escape(order_id)}"), Order)
+        return parse_response(
+            self._call_endpoint("GET", f"orders/{_escape_segment(order_id)}"), Order
+        )
 
     def acknowledge_purchase(self, product_id: ProductId, token: str) -> None:
         collection = "products" if product_id is ProductId.PACK else "subscriptions"
-        path = f"purchases/{collection}/{product_id}/tokens/{_escape(token)}:acknowledge"
-        verify_success(self._send("POST", path))
+        path = f"purchases/{collection}/{product_id}/tokens/{_escape_segment(token)}:acknowledge"
+        verify_success(self._call_endpoint("POST", path))
 
     def fetch_voided_purchases(self) -> Iterator[VoidedPurchaseEntry]:
         """Yield the packs and subscription orders that were voided in the last 30 days."""
         query = {"type": "1", "includeQuantityBasedPartialRefund": "true"}
         while True:
-            response = self._send("GET", "purchases/voidedpurchases", query)
+            response = self._call_endpoint("GET", "purchases/voidedpurchases", query)
             page = parse_response(response, VoidedPurchasePage)
             yield from page.voided_purchases
             if not page.token_pagination.next_page_token:
                 return
             query["token"] = page.token_pagination.next_page_token
 
-    def _send(self, method: str, path: str, query: dict[str, str] | None = None) -> httpx.Response:
+    def _call_endpoint(
+        self, method: str, path: str, query: dict[str, str] | None = None
+    ) -> httpx.Response:
         request = self._client.build_request(
             method,
             f"{self._base_url}/{path}",
@@ -122,5 +130,5 @@ class GooglePlayApi:
         return parse_response(send_request(self._client, request), AccessToken)
 
 
-def _escape(path_segment: str) -> str:
+def _escape_segment(path_segment: str) -> str:
     return quote(path_segment, safe="")

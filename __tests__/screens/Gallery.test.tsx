@@ -12,6 +12,9 @@ import {
 
 const OVAL_BRIEF = 'Oval, medium, milky pink, French tip';
 
+// FlatList renders again on a timer, which would fire outside `act`.
+beforeEach(() => jest.useFakeTimers());
+
 async function openGallery() {
   await renderWithDesigns([{}, { shape: 'oval' }]);
   await pressButtons('See all');

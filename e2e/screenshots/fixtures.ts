@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Ledger, ModelScenario } from '../../dev/app/PreviewControls';
 import { test as baseTest } from '../support/fixtures';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, 'output');
+export const OUTPUT_DIRECTORY = path.join(__dirname, 'output');
 /** Covers image decoding and the springs that a press starts. */
 const SETTLE_DURATION_MS = 500;
 

@@ -1,7 +1,17 @@
 import type { AppDriver, DesignChoices } from '../support/AppDriver';
+import { composeOverview } from './composeOverview';
 import { test } from './fixtures';
 
 const NAIL_CHECK_RESULT = /nails? found/;
+
+const OVERVIEW_SCREENS = [
+  '01-home',
+  '04-builder-color',
+  '04-builder-style',
+  '05-result',
+  '06-send-brief',
+  '07-gallery',
+];
 
 async function finishDesign(app: AppDriver, choices: DesignChoices) {
   await app.chooseOptions(choices);
@@ -9,7 +19,7 @@ async function finishDesign(app: AppDriver, choices: DesignChoices) {
   await app.getDivider().waitFor();
 }
 
-test('every screen', async ({ app, page, launchApp, captureScreen }) => {
+test('every screen', async ({ app, page, launchApp, captureScreen }, { project }) => {
   await launchApp({ ledger: { plan: 'weekly', planUsed: 0, packCredits: 10 } });
 
   await app.pressButton('New design');
@@ -95,4 +105,6 @@ test('every screen', async ({ app, page, launchApp, captureScreen }) => {
   await app.pressButton('Back');
   await app.pressButton('Delete all my designs');
   await captureScreen('10-settings-delete-all', 'Delete all your designs?');
+
+  await composeOverview(page, project.name, OVERVIEW_SCREENS);
 });

@@ -173,6 +173,11 @@ test('store states', async ({ app, launchApp, captureScreen }) => {
   await app.buyPack();
   await captureScreen('store-purchase-pending', 'Purchase pending');
 
+  await app.setScenario({ purchase: 'store_loading' });
+  await app.restart();
+  await app.openStore();
+  await captureScreen('store-loading', 'Premium plans');
+
   await app.setScenario({ purchase: 'store_unavailable' });
   await app.restart();
   await app.openStore();

@@ -6,7 +6,7 @@ import { createRestartAction } from '../navigation/actions';
 import { useAppServices } from '../store';
 import type { StartOutcome } from '../types';
 import { useFeedback } from './useFeedback';
-import { useProblemDialog } from './useProblemDialog';
+import { useErrorDialog } from './useErrorDialog';
 
 /** Starts the draft or retries a design, then shows the screen or dialog for the outcome. */
 export function useStartDesign() {
@@ -14,7 +14,7 @@ export function useStartDesign() {
   const navigation = useNavigation();
   const { generation } = useAppServices();
   const { showDialog, showToast } = useFeedback();
-  const showProblem = useProblemDialog();
+  const showError = useErrorDialog();
   const [isStarting, setIsStarting] = useState(false);
 
   async function runRequest(
@@ -44,7 +44,7 @@ export function useStartDesign() {
         });
       case 'storage_full':
       case 'failed':
-        return showProblem(outcome.status);
+        return showError(outcome.status);
       case 'ignored':
         return;
     }

@@ -47,11 +47,11 @@ export function getImageLayout({
   insets = { top: 0, bottom: 0 },
 }: ImageLayoutOptions): Rectangle {
   const region = addMargin(focus, image, marginRatio);
-  const clearBottom = viewport.height - insets.bottom;
+  const safeBottom = viewport.height - insets.bottom;
   const coverScale = Math.max(viewport.width / image.width, viewport.height / image.height);
   const focusScale = Math.min(
     viewport.width / region.width,
-    (clearBottom - insets.top) / region.height,
+    (safeBottom - insets.top) / region.height,
   );
   const scale = Math.min(focusScale, coverScale * maxZoom);
   const width = image.width * scale;
@@ -62,7 +62,7 @@ export function getImageLayout({
     top: clamp(
       centeredTop,
       insets.top - region.top * scale,
-      clearBottom - (region.top + region.height) * scale,
+      safeBottom - (region.top + region.height) * scale,
     ),
     width,
     height,

@@ -95,7 +95,8 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
       <View style={styles.viewfinder}>
         <CameraView
           ref={cameraRef}
-          isActive={isAppActive && isLive}
+          // The session keeps running during the review, so that Retake is ready at once.
+          isActive={isAppActive}
           isTorchOn={isTorchOn && isLive}
           onReady={camera => {
             setHasTorch(camera.hasTorch);

@@ -13,7 +13,7 @@ import { Screen } from '../../components/ui/Screen/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader/ScreenHeader';
 import { TextField } from '../../components/ui/TextField/TextField';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useRevealLastField } from '../../hooks/useRevealLastField';
+import { useScrollToLastField } from '../../hooks/useScrollToLastField';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppServices } from '../../store';
 
@@ -31,7 +31,7 @@ export function ContactSupportScreen({ navigation }: ScreenProps<'ContactSupport
   const { support, settings } = useAppServices();
   const { showDialog } = useFeedback();
   const [sentEmail, setSentEmail] = useState<string | null>(null);
-  const { scrollRef, onViewportLayout, onFocusChange } = useRevealLastField();
+  const { scrollRef, onViewportLayout, onFocusChange } = useScrollToLastField();
   const { control, handleSubmit, setFocus, formState } = useForm<SupportForm>({
     resolver: zodResolver(supportFormSchema),
     defaultValues: { email: '', message: '' },

@@ -23,7 +23,7 @@ import { useBuilderSteps } from './useBuilderSteps';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-/** Fills the choices that are still open, for drawing only. */
+/** Substitutes defaults for unset options, for drawing only. */
 function getPreviewOptions(draft: Draft, kind: PhotoKind): DesignOptions {
   return {
     colorId: draft.colorId ?? 'bare',
@@ -39,9 +39,9 @@ export function DesignBuilderScreen({ navigation, route }: ScreenProps<'DesignBu
   const { isStarting, startDesign } = useStartDesign();
   const draft = useDraft();
   const photo = usePhoto(draft.photoId);
-  const firstOpenStep = OPTION_FIELDS.find(field => formatOption(draft, field) === null);
+  const firstIncompleteStep = OPTION_FIELDS.find(field => formatOption(draft, field) === null);
   const { step, nextStep, goToStep } = useBuilderSteps(
-    route.params?.isVariation ? 'color' : (firstOpenStep ?? 'style'),
+    route.params?.isVariation ? 'color' : (firstIncompleteStep ?? 'style'),
   );
   const scrollRef = useRef<ScreenScrollView>(null);
   const nextPressTimeRef = useRef(0);
@@ -94,7 +94,7 @@ export function DesignBuilderScreen({ navigation, route }: ScreenProps<'DesignBu
         <Button
           icon="sparkles"
           label={t('builder.start')}
-          isDisabled={firstOpenStep !== undefined || !photo}
+          isDisabled={firstIncompleteStep !== undefined || !photo}
           isLoading={isStarting}
           onPress={handleStartPress}
         />
@@ -121,13 +121,13 @@ export function DesignBuilderScreen({ navigation, route }: ScreenProps<'DesignBu
           action={{ label: t('builder.choosePhoto'), onPress: changePhoto }}
         />
       )}
-      {!nextStep && firstOpenStep && (
+      {!nextStep && firstIncompleteStep && (
         <InlineNotice
           icon="alert"
           message={t('builder.incomplete')}
           action={{
-            label: t(`builder.choose.${firstOpenStep}`),
-            onPress: () => goToStep(firstOpenStep),
+            label: t(`builder.choose.${firstIncompleteStep}`),
+            onPress: () => goToStep(firstIncompleteStep),
           }}
         />
       )}

@@ -5,9 +5,9 @@ import type { NailCheck } from '../../types';
 
 const NAILS_PER_HAND_OR_FOOT = 5;
 
-type NailCheckVerdict = 'checking' | 'unavailable' | 'none' | 'partial' | 'complete';
+type NailCheckOutcome = 'checking' | 'unavailable' | 'none' | 'partial' | 'complete';
 
-function getVerdict(check: NailCheck): NailCheckVerdict {
+function getOutcome(check: NailCheck): NailCheckOutcome {
   if (check.status !== 'done') {
     return check.status;
   }
@@ -20,11 +20,11 @@ function getVerdict(check: NailCheck): NailCheckVerdict {
 export function useNailCheckSummary(photoId: string) {
   const { t } = useTranslation();
   const check = useNailCheck(photoId);
-  const verdict = getVerdict(check);
+  const outcome = getOutcome(check);
   return {
-    verdict,
+    outcome,
     outlines: check.status === 'done' ? check.outlines : [],
-    isRetakeAdvised: verdict === 'none' || verdict === 'partial',
+    isRetakeAdvised: outcome === 'none' || outcome === 'partial',
     statusText:
       check.status === 'done'
         ? t('nailCheck.found', { count: check.outlines.length })

@@ -11,9 +11,9 @@ import { TextField } from '../../components/ui/TextField/TextField';
 import { MAX_BRIEF_LENGTH } from '../../constants/limits';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
-import { useProblemDialog } from '../../hooks/useProblemDialog';
+import { useErrorDialog } from '../../hooks/useErrorDialog';
 import { useRequiredDesign } from '../../hooks/useRequiredDesign';
-import { useRevealLastField } from '../../hooks/useRevealLastField';
+import { useScrollToLastField } from '../../hooks/useScrollToLastField';
 import { formatBrief } from '../../localization/formatBrief';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppServices } from '../../store';
@@ -24,7 +24,7 @@ function BriefForm({ design }: { design: Design }) {
   const { t } = useTranslation();
   const { designs, sharing } = useAppServices();
   const { showToast } = useFeedback();
-  const showProblem = useProblemDialog();
+  const showError = useErrorDialog();
   const { isCompact, isLargeText } = useLayoutMetrics();
   // Where the card alone fills the screen, a field below it would go unnoticed. The order is
   // fixed at mount, because the keyboard can shrink the window while the user types.
@@ -33,7 +33,7 @@ function BriefForm({ design }: { design: Design }) {
   const [brief, setBrief] = useState(storedBrief);
   const [isSharing, setIsSharing] = useState(false);
   const cardRef = useRef<ComponentRef<typeof View>>(null);
-  const { scrollRef, onViewportLayout, onFocusChange } = useRevealLastField();
+  const { scrollRef, onViewportLayout, onFocusChange } = useScrollToLastField();
 
   async function saveBrief() {
     if (brief !== storedBrief && (await designs.setBrief(design.id, brief)) === 'failed') {
@@ -62,7 +62,7 @@ function BriefForm({ design }: { design: Design }) {
     const outcome = await sharing.shareDesign(design.id, brief, cardRef);
     setIsSharing(false);
     if (outcome !== 'shared' && outcome !== 'cancelled') {
-      showProblem(outcome);
+      showError(outcome);
     }
   }
 

@@ -8,7 +8,7 @@ import { Screen } from '../../components/ui/Screen/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader/ScreenHeader';
 import { Section } from '../../components/ui/Section/Section';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useProblemDialog } from '../../hooks/useProblemDialog';
+import { useErrorDialog } from '../../hooks/useErrorDialog';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePlatformServices } from '../../platform';
 import { useAppServices, useSettingsStore } from '../../store';
@@ -24,14 +24,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { config } = usePlatformServices();
   const { designs, settings } = useAppServices();
   const { showDialog, showToast } = useFeedback();
-  const showProblem = useProblemDialog();
+  const showError = useErrorDialog();
   const isHapticsEnabled = useSettingsStore(state => state.isHapticsEnabled);
 
   async function deleteAllDesigns() {
     if ((await designs.deleteAllDesigns()) === 'deleted') {
       showToast(t('settings.deletedAll'));
     } else {
-      showProblem('failed');
+      showError('failed');
     }
   }
 

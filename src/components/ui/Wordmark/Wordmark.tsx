@@ -5,16 +5,16 @@ import { LogoMark } from '../../../assets/icons/LogoMark';
 import { AppText } from '../AppText/AppText';
 import { styles } from './Wordmark.style';
 
-export function Wordmark({ isOnPaper = false }: { isOnPaper?: boolean }) {
+export function Wordmark({ isOnLightSurface = false }: { isOnLightSurface?: boolean }) {
   const { t } = useTranslation();
   return (
-    <View style={[styles.wordmark, isOnPaper && styles.small]}>
-      <LogoMark height={isOnPaper ? 22 : 38} />
+    <View style={[styles.wordmark, isOnLightSurface && styles.small]}>
+      <LogoMark height={isOnLightSurface ? 22 : 38} />
       {/* A logotype keeps its size, like the mark beside it. */}
       <AppText
-        role={isOnPaper ? undefined : 'heading'}
-        variant={isOnPaper ? 'bodyStrong' : 'title'}
-        color={isOnPaper ? 'ink' : 'text'}
+        role={isOnLightSurface ? undefined : 'heading'}
+        variant={isOnLightSurface ? 'bodyStrong' : 'title'}
+        color={isOnLightSurface ? 'ink' : 'text'}
         maxFontSizeMultiplier={1}
       >
         {t('common.appName')}

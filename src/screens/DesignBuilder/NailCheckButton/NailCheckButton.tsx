@@ -26,7 +26,7 @@ export function NailCheckButton({ photo, height, onChangePhoto }: NailCheckButto
   const { t } = useTranslation();
   const { showSheet } = useFeedback();
   const { isLargeText } = useLayoutMetrics();
-  const { verdict, outlines, statusText, isRetakeAdvised } = useNailCheckSummary(photo.id);
+  const { outcome, outlines, statusText, isRetakeAdvised } = useNailCheckSummary(photo.id);
   const label = t('nailCheck.label', { status: statusText });
   const size = { width: Math.max(height * 0.92, MIN_WIDTH), height };
 
@@ -43,7 +43,7 @@ export function NailCheckButton({ photo, height, onChangePhoto }: NailCheckButto
     >
       <View style={styles.photo}>
         <NailCheckImage photo={photo} outlines={outlines} size={size} isThumbnail />
-        {verdict === 'checking' && <GlossSweep />}
+        {outcome === 'checking' && <GlossSweep />}
       </View>
       <View style={isLargeText ? styles.statusBeside : styles.statusOver}>
         <Tag label={statusText} tone={isRetakeAdvised ? 'warning' : 'overlay'} style={styles.tag} />

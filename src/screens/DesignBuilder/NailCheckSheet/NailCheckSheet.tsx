@@ -21,7 +21,7 @@ export function NailCheckSheet({ photo, onChangePhoto }: NailCheckSheetProps) {
   const { t } = useTranslation();
   const { closeOverlay } = useFeedback();
   const { contentWidth, windowHeight } = useLayoutMetrics();
-  const { verdict, outlines, statusText, isRetakeAdvised } = useNailCheckSummary(photo.id);
+  const { outcome, outlines, statusText, isRetakeAdvised } = useNailCheckSummary(photo.id);
 
   function changePhoto() {
     closeOverlay();
@@ -37,7 +37,7 @@ export function NailCheckSheet({ photo, onChangePhoto }: NailCheckSheetProps) {
       />
       <View accessible>
         <AppText variant="button">{statusText}</AppText>
-        <AppText color="textSecondary">{t(`nailCheck.messages.${verdict}`)}</AppText>
+        <AppText color="textSecondary">{t(`nailCheck.messages.${outcome}`)}</AppText>
       </View>
       {isRetakeAdvised ? (
         <>

@@ -12,9 +12,9 @@ interface RetakeNoticeProps {
 /** Offers a retake when the nail check found too few nails, and otherwise renders nothing. */
 export function RetakeNotice({ photoId, onRetake }: RetakeNoticeProps) {
   const { t } = useTranslation();
-  const { verdict } = useNailCheckSummary(photoId);
+  const { outcome } = useNailCheckSummary(photoId);
   const message =
-    verdict === 'none' || verdict === 'partial' ? t(`nailCheck.notices.${verdict}`) : undefined;
+    outcome === 'none' || outcome === 'partial' ? t(`nailCheck.notices.${outcome}`) : undefined;
   useAnnouncement(message);
 
   return message === undefined ? null : (

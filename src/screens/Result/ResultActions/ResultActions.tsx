@@ -13,7 +13,7 @@ import { useDesignActions } from '../../../hooks/useDesignActions';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useLayoutMetrics } from '../../../hooks/useLayoutMetrics';
 import { useOpenSettingsAction } from '../../../hooks/useOpenSettingsAction';
-import { useProblemDialog } from '../../../hooks/useProblemDialog';
+import { useErrorDialog } from '../../../hooks/useErrorDialog';
 import { useAppServices } from '../../../store';
 import type { Design } from '../../../types';
 import { styles } from './ResultActions.style';
@@ -25,7 +25,7 @@ export function ResultActions({ design }: { design: Design }) {
   const { showDialog, showToast } = useFeedback();
   const { isLargeText } = useLayoutMetrics();
   const { confirmDelete } = useDesignActions(design);
-  const showProblem = useProblemDialog();
+  const showError = useErrorDialog();
   const settingsAction = useOpenSettingsAction();
   const [isSaving, setIsSaving] = useState(false);
 
@@ -43,7 +43,7 @@ export function ResultActions({ design }: { design: Design }) {
         dismissLabel: t('common.notNow'),
       });
     } else {
-      showProblem(outcome);
+      showError(outcome);
     }
   }
 

@@ -39,7 +39,7 @@ export function TechnicianCard({ ref, design, brief }: TechnicianCardProps) {
           <AppText variant="section" color="inkSecondary">
             {t(`brief.services.${kind}`)}
           </AppText>
-          <Wordmark isOnPaper />
+          <Wordmark isOnLightSurface />
         </View>
         {photo && result && (
           <FramedImage

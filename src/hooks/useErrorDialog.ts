@@ -3,21 +3,21 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../assets/icons/iconPaths';
 import { useFeedback } from './useFeedback';
 
-const PROBLEM_ICONS = {
+const ERROR_ICONS = {
   storage_full: 'download',
   missing_file: 'imageOff',
   failed: 'alert',
 } satisfies Record<string, IconName>;
 
 /** Shows the failures that several actions share. */
-export function useProblemDialog() {
+export function useErrorDialog() {
   const { t } = useTranslation();
   const { showDialog } = useFeedback();
-  return function showProblem(problem: keyof typeof PROBLEM_ICONS) {
+  return function showError(errorCode: keyof typeof ERROR_ICONS) {
     showDialog({
-      icon: PROBLEM_ICONS[problem],
+      icon: ERROR_ICONS[errorCode],
       tone: 'error',
-      ...t(`problems.${problem}`, { returnObjects: true }),
+      ...t(`errors.${errorCode}`, { returnObjects: true }),
     });
   };
 }

@@ -3,11 +3,11 @@ import { useRef } from 'react';
 import type { ScreenScrollView } from '../components/ui/Screen/Screen';
 
 /** Keeps a screen's last field above the keyboard while that field has the focus. */
-export function useRevealLastField() {
+export function useScrollToLastField() {
   const scrollRef = useRef<ScreenScrollView>(null);
   const isFocusedRef = useRef(false);
 
-  function revealField() {
+  function scrollToField() {
     if (isFocusedRef.current) {
       scrollRef.current?.scrollToEnd();
     }
@@ -15,8 +15,8 @@ export function useRevealLastField() {
 
   function onFocusChange(isFocused: boolean) {
     isFocusedRef.current = isFocused;
-    revealField();
+    scrollToField();
   }
 
-  return { scrollRef, onFocusChange, onViewportLayout: revealField };
+  return { scrollRef, onFocusChange, onViewportLayout: scrollToField };
 }

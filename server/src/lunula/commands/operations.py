@@ -73,7 +73,7 @@ def link_order(
     order_id: Annotated[str, typer.Option(help="From the customer's store receipt.")],
     public_id: Annotated[UUID, typer.Option(help="From the customer's support request.")],
 ) -> None:
-    """Give a user the billing account that holds a store order, and print the new balance."""
+    """Link a user to a store order, as its receipt would, and print the new balance."""
     from lunula.database import DATABASE_UNAVAILABLE_ERRORS
 
     services = _load_services(_configure_process())

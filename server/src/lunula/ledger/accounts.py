@@ -5,7 +5,15 @@ from uuid import UUID
 from sqlalchemy import ScalarSelect, Text, cast, delete, func, select, update
 from sqlalchemy.orm import Session
 
-from lunula.ledger.models import BillingAccount, PackGrant, Subscription
+from lunula.ledger.balance import IS_RESERVED
+from lunula.ledger.models import (
+    BillingAccount,
+    PackGrant,
+    Purchase,
+    Subscription,
+    UsageEvent,
+    UsageStatus,
+)
 from lunula.users.models import User
 
 ENTITLEMENT_CHANNEL = "entitlement_changed"
@@ -50,6 +58,29 @@ def merge_accounts(session: Session, source_id: UUID, target_id: UUID) -> None:
             update(model).where(model.account_id == source_id).values(account_id=target_id)
         )
     session.execute(delete(BillingAccount).where(BillingAccount.id == source_id))
+
+
+def move_purchase(session: Session, purchase: Purchase, target_id: UUID) -> None:
+    """Move one purchase, with its spent credits, from one locked account to another.
+
+    Its reservations are refunded, because their users would commit them under the wrong lock.
+    """
+    source_id = purchase.account_id
+    purchase_column = (
+        UsageEvent.pack_grant_id if isinstance(purchase, PackGrant) else UsageEvent.subscription_id
+    )
+    session.execute(
+        update(UsageEvent)
+        .where(purchase_column == purchase.id, IS_RESERVED)
+        .values(status=UsageStatus.REFUNDED)
+        .execution_options(synchronize_session=False)
+    )
+    purchase.account_id = target_id
+    notify_account_users(session, source_id)
+
+
+def has_users(session: Session, account_id: UUID) -> bool:
+    return session.scalar(select(User.id).where(User.account_id == account_id).limit(1)) is not None
 
 
 def notify_account_users(session: Session, account_id: UUID) -> None:

@@ -43,6 +43,8 @@ class Purchase(Base):
     product_id: Mapped[ProductId]
     order_id: Mapped[str | None] = mapped_column(index=True)
     """The latest charge: Apple's transaction id, or Google's order id."""
+    is_claimed: Mapped[bool] = mapped_column(default=False)
+    """Whether a user of the account has posted the receipt. A notification does not count."""
     needs_acknowledgement: Mapped[bool]
     checked_at: Mapped[datetime]
     """When the store request that gave the stored state began."""

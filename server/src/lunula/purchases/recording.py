@@ -9,9 +9,11 @@ from sqlalchemy.orm import Session
 
 from lunula.ledger.accounts import (
     create_account,
+    has_users,
     lock_account,
     lock_user_account,
     merge_accounts,
+    move_purchase,
     notify_account_users,
 )
 from lunula.ledger.models import PackGrant, Purchase, ReplacedTransaction, Subscription
@@ -59,11 +61,19 @@ def record_purchase(
 
 
 def link_user(session: Session, user_id: UUID, purchase: Purchase) -> None:
-    """Merge the user's account into the purchase's. The caller holds the purchase lock."""
+    """Give the purchase to a user who holds its receipt. The caller holds the purchase lock.
+
+    A buyer can name any `publicId` as the owner. So the user joins an account that has other
+    users only if one of them has posted this receipt too, and otherwise takes the purchase alone.
+    """
     lock_account(session, purchase.account_id)
     user_account_id = lock_user_account(session, user_id)
     if user_account_id != purchase.account_id:
-        merge_accounts(session, user_account_id, purchase.account_id)
+        if purchase.is_claimed or not has_users(session, purchase.account_id):
+            merge_accounts(session, user_account_id, purchase.account_id)
+        else:
+            move_purchase(session, purchase, user_account_id)
+    purchase.is_claimed = True
 
 
 def _lock_owner_account(session: Session, owner_id: UUID | None) -> UUID:

@@ -54,6 +54,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("order_id", sa.Text(), nullable=True),
+        sa.Column("is_claimed", sa.Boolean(), nullable=False),
         sa.Column("needs_acknowledgement", sa.Boolean(), nullable=False),
         sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
@@ -120,6 +121,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("order_id", sa.Text(), nullable=True),
+        sa.Column("is_claimed", sa.Boolean(), nullable=False),
         sa.Column("needs_acknowledgement", sa.Boolean(), nullable=False),
         sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(

@@ -168,6 +168,21 @@ def test_time_credit_from_yearly_plan_does_not_reset_quota(user, google_play, cl
     assert user.redeem_receipt(receipt)["balance"] == 19
 
 
+def test_uncharged_change_through_unposted_token_keeps_usage(user, google_play, weekly_receipt):
+    unposted_receipt = google_play.replace_plan(
+        weekly_receipt, "lunula.yearly", "WITHOUT_PRORATION"
+    )
+    receipt = google_play.replace_plan(unposted_receipt, "lunula.monthly", "WITHOUT_PRORATION")
+
+    assert get_plan_and_balance(user.redeem_receipt(receipt)) == ("weekly", 3)
+
+
+def test_replacement_of_token_that_store_no_longer_lists_is_granted(user, google_play):
+    receipt = google_play.buy_plan("lunula.monthly", linkedPurchaseToken="expired-token")
+
+    assert user.redeem_receipt(receipt)["balance"] == 20
+
+
 def test_signing_up_again_before_expiry_keeps_usage(user, google_play, weekly_receipt):
     receipt = google_play.replace_plan(weekly_receipt, "lunula.weekly", "WITHOUT_PRORATION")
     user.redeem_receipt(weekly_receipt)

@@ -60,6 +60,11 @@ def record_purchase(
     return purchase
 
 
+def is_linked_to_recorded_purchase(session: Session, state: PurchaseState) -> bool:
+    """Return whether the state's transaction, or the one that it replaces, is recorded."""
+    return _find_purchase(session, state) is not None
+
+
 def link_user(session: Session, user_id: UUID, purchase: Purchase) -> None:
     """Give the purchase to a user who holds its receipt. The caller holds the purchase lock.
 

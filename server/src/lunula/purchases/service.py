@@ -11,9 +11,14 @@ from lunula.errors import ApiError, ErrorCode
 from lunula.ledger.accounts import notify_account_users
 from lunula.ledger.models import PackGrant, Purchase, Subscription
 from lunula.ledger.products import Store
-from lunula.purchases.recording import link_user, lock_purchases, record_purchase
+from lunula.purchases.recording import (
+    is_linked_to_recorded_purchase,
+    link_user,
+    lock_purchases,
+    record_purchase,
+)
 from lunula.purchases.schemas import Receipt
-from lunula.purchases.verifier import PurchaseState, StoreVerifier
+from lunula.purchases.verifier import InvalidReceiptError, PurchaseState, StoreVerifier
 from lunula.purchases.voided_purchases import apply_voided_purchases
 from lunula.users.models import User
 
@@ -37,7 +42,8 @@ class PurchaseService:
         checked_at = self._clock()
         verifier = self._store_verifiers[receipt.store]
         state = verifier.verify_receipt(receipt.product_id, receipt.token)
-        self.record_state(state, checked_at, user_id)
+        for item in (*self._fetch_unrecorded_predecessors(state), state):
+            self.record_state(item, checked_at, user_id)
 
     def apply_notification(self, store: Store, signed_payload: str) -> None:
         """Record the purchase's current state, so that order and duplicates do not matter."""
@@ -91,6 +97,24 @@ class PurchaseService:
             raise ApiError(ErrorCode.NOT_FOUND, f"{store} has no order {order_id}")
         for state in states:
             self.record_state(state, checked_at, user_id)
+
+    def _fetch_unrecorded_predecessors(self, state: PurchaseState) -> list[PurchaseState]:
+        """Return the replaced tokens between `state` and a recorded one, oldest first.
+
+        Without them, two uncharged plan changes would look like a new, paid subscription.
+        """
+        verifier = self._store_verifiers[state.store]
+        predecessors: list[PurchaseState] = []
+        while state.replaced_transaction_id is not None:
+            with self._session_factory() as session:
+                if is_linked_to_recorded_purchase(session, state):
+                    break
+            try:
+                state = verifier.verify_receipt(state.product_id, state.replaced_transaction_id)
+            except InvalidReceiptError:
+                break  # Google Play rejects a token from 60 days after its expiry.
+            predecessors.insert(0, state)
+        return predecessors
 
     def _acknowledge_purchase(self, purchase: Purchase) -> None:
         """On failure, `needs_acknowledgement` stays set and the worker retries."""

@@ -75,7 +75,13 @@ class FakeGooglePlay:
         line_items = [new_item]
         if replacement_mode == "DEFERRED":
             del new_item["expiryTime"], new_item["latestSuccessfulOrderId"]
-            line_items.insert(0, {**old_item, "autoRenewingPlan": {}})
+            current_item = {
+                **old_item,
+                "autoRenewingPlan": {},
+                "deferredItemReplacement": {"productId": product_id},
+            }
+            current_item.pop("itemReplacement", None)
+            line_items.insert(0, current_item)
         old_item["expiryTime"] = self._clock().isoformat()
         self.set_state(receipt, "EXPIRED")
         return self.buy_plan(product_id, linkedPurchaseToken=receipt["token"], lineItems=line_items)

@@ -168,6 +168,19 @@ def test_time_credit_from_yearly_plan_does_not_reset_quota(user, google_play, cl
     assert user.redeem_receipt(receipt)["balance"] == 19
 
 
+def test_deferred_change_after_uncharged_change_does_not_reset_quota(user, google_play, clock):
+    receipt = google_play.buy_plan("lunula.yearly")
+    user.redeem_receipt(receipt)
+    user.create_design()
+    clock.advance_time(days=1)
+    receipt = google_play.replace_plan(receipt, "lunula.monthly", "WITH_TIME_PRORATION")
+    user.redeem_receipt(receipt)
+
+    receipt = google_play.replace_plan(receipt, "lunula.weekly", "DEFERRED")
+
+    assert user.redeem_receipt(receipt)["balance"] == 19
+
+
 def test_uncharged_change_through_unposted_token_keeps_usage(user, google_play, weekly_receipt):
     unposted_receipt = google_play.replace_plan(
         weekly_receipt, "lunula.yearly", "WITHOUT_PRORATION"

@@ -51,7 +51,7 @@ class SubscriptionState(PurchaseState):
     """Whether this period continues an earlier one, rather than a new purchase starting it."""
     is_in_grace_period: bool = False
     is_charged: bool = True
-    """False for a plan change that took effect without a charge for a full period."""
+    """False for a plan change that has not been charged for a full period yet."""
 
 
 @dataclass(frozen=True)

@@ -109,6 +109,9 @@ def _to_subscription_state(purchase: SubscriptionPurchase, token: str) -> Subscr
         is_sandbox or expires_at + terms.billing_tolerance >= period_start + terms.billing_period
     )
     has_charged_mode = item.item_replacement.replacement_mode not in UNCHARGED_REPLACEMENT_MODES
+    is_charged = has_renewed or not is_replacement or (has_charged_mode and is_full_period)
+    # Until a deferred change starts, its token only continues the period of the previous token.
+    is_deferred = any(line.expiry_time is None for line in purchase.line_items)
     return SubscriptionState(
         store=Store.GOOGLE_PLAY,
         is_sandbox=is_sandbox,
@@ -129,7 +132,7 @@ def _to_subscription_state(purchase: SubscriptionPurchase, token: str) -> Subscr
         will_renew=any(line.auto_renewing_plan.auto_renew_enabled for line in purchase.line_items),
         is_renewal=has_renewed or is_replacement,
         is_in_grace_period=state == STATE_IN_GRACE_PERIOD,
-        is_charged=has_renewed or not is_replacement or (has_charged_mode and is_full_period),
+        is_charged=is_charged and not is_deferred,
     )
 
 

@@ -128,6 +128,17 @@ def test_downgrade_takes_effect_at_renewal(user, app_store, clock):
     assert (entitlement["balance"], entitlement["quotaResetsAt"]) == (5, "2027-04-17T12:00:00Z")
 
 
+def test_downgrade_that_is_billed_early_keeps_plan_until_period_end(user, app_store, clock):
+    receipt = app_store.buy_plan("lunula.monthly")
+    user.redeem_receipt(receipt)
+    clock.advance_time(days=30, hours=1)
+    app_store.renew_plan(receipt, "lunula.weekly")
+
+    assert user.redeem_receipt(receipt)["balance"] == 20
+    clock.advance_time(hours=23)
+    assert user.get_balance() == 5
+
+
 def test_purchase_soon_after_refund_opens_new_window(user, app_store, clock):
     receipt = app_store.buy_plan("lunula.weekly")
     user.redeem_receipt(receipt)

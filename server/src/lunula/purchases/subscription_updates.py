@@ -1,5 +1,6 @@
 """How a store's state changes a subscription's plan, anchor and expiry."""
 
+from dataclasses import replace
 from datetime import datetime, timedelta
 
 from lunula.ledger.models import Subscription
@@ -14,6 +15,9 @@ def update_subscription(
     subscription: Subscription, state: SubscriptionState, checked_at: datetime
 ) -> None:
     is_new = subscription.id is None
+    if not is_new and _is_future_plan_change(subscription, state, checked_at):
+        # The current plan runs to its end, and the check at that expiry records the next one.
+        state = replace(state, expires_at=state.period_start, will_renew=True, is_charged=False)
     if is_new or state.is_charged:
         if is_new or _starts_new_series(subscription, state):
             subscription.anchor = state.period_start
@@ -28,6 +32,14 @@ def update_subscription(
     subscription.is_in_grace_period = state.is_in_grace_period
     subscription.will_renew = state.will_renew
     subscription.check_attempted_at = checked_at
+
+
+def _is_future_plan_change(
+    subscription: Subscription, state: SubscriptionState, checked_at: datetime
+) -> bool:
+    """The App Store bills a renewal up to a day before its period starts."""
+    is_other_product = state.product_id is not subscription.product_id
+    return state.is_renewal and is_other_product and state.period_start > checked_at
 
 
 def _starts_new_series(subscription: Subscription, state: SubscriptionState) -> bool:

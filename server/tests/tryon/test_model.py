@@ -1,13 +1,16 @@
 import asyncio
 import multiprocessing
 from io import BytesIO
+from unittest.mock import Mock
 
+import numpy as np
 import pytest
 from PIL import ExifTags, Image
 
 from lunula.tryon.detection import NailDetector
 from lunula.tryon.errors import FailureReason, TryOnError
 from lunula.tryon.model import NailTryOnModel
+from lunula.tryon.nail import DetectedNail
 from lunula.tryon.options import DesignOptions, NailLength, NailShape, NailStyle, PhotoKind
 from lunula.tryon.process_model import ProcessPoolModel
 from tests.helpers.concurrency import wait_until
@@ -54,6 +57,17 @@ def test_phone_photo_gives_same_nails_as_clean_jpeg(real_model, sample_design):
 
     assert design.nail_count == sample_design.nail_count
     assert design.bounds == pytest.approx(sample_design.bounds, abs=20)
+
+
+def test_nails_that_cannot_be_drawn_are_reported_as_no_nails():
+    outline = np.array([[100, 100], [101, 100], [101, 300], [100, 300]], np.float32)
+    detector = Mock(NailDetector)
+    detector.detect_nails.return_value = [DetectedNail(outline, np.array([0, -1], np.float32), 0.9)]
+
+    with pytest.raises(TryOnError) as error:
+        NailTryOnModel(detector).generate_design(PHOTO, OPTIONS)
+
+    assert error.value.reason is FailureReason.NO_NAILS
 
 
 def test_worker_process_gives_same_design(process_model, sample_design):

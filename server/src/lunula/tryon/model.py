@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from typing import Protocol
 
+import numpy as np
+
 from lunula.tryon.detection import NailDetector
 from lunula.tryon.errors import FailureReason, TryOnError
 from lunula.tryon.image_codec import decode_image, encode_image
@@ -53,9 +55,10 @@ class NailTryOnModel(TryOnModel):
     def generate_design(self, image_bytes: bytes, options: DesignOptions) -> GeneratedDesign:
         pixels = decode_image(image_bytes).pixels
         nails = self._detector.detect_nails(pixels, options.kind)
-        if not nails:
-            raise TryOnError(FailureReason.NO_NAILS, f"no nails detected for kind={options.kind}")
         design = render_design(pixels, nails, options)
+        # The renderer skips degenerate outlines, and an unchanged photo must not cost a credit.
+        if np.array_equal(design.image, pixels):
+            raise TryOnError(FailureReason.NO_NAILS, f"no nails detected for kind={options.kind}")
         bounds = design.bounds
         return GeneratedDesign(
             image_bytes=encode_image(design.image, self._output_format),

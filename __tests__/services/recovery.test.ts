@@ -114,6 +114,36 @@ describe('a paid design whose image never arrived', () => {
     expect(await app.designs.deleteDesign(design.id)).toBe('recovered');
     expect(app.getDesigns()).toMatchObject([{ status: 'done' }]);
   });
+
+  it('is not deleted while the server is too busy to render it', async () => {
+    const { app, scenario, server, design } = await createDesignWithLostResponse();
+    server.model = 'server_busy';
+    scenario.setState({ network: 'online' });
+
+    expect(await app.designs.deleteDesign(design.id)).toBe('unreachable');
+    expect(app.getDesigns()).toHaveLength(1);
+  });
+
+  it('can be deleted when the server will never render it', async () => {
+    const { app, scenario, server, design } = await createDesignWithLostResponse();
+    server.model = 'design_conflict';
+    scenario.setState({ network: 'online' });
+
+    expect(await app.designs.deleteDesign(design.id)).toBe('deleted');
+  });
+
+  it('is not uploaded periodically when the server will never render it', async () => {
+    jest.useFakeTimers();
+    const { scenario, server } = await createDesignWithLostResponse();
+    server.model = 'design_conflict';
+    scenario.setState({ network: 'online' });
+    await jest.advanceTimersByTimeAsync(SYNC_RETRY_INTERVAL_MS);
+    const uploadCount = server.countRequests('/designs/generate');
+
+    await jest.advanceTimersByTimeAsync(SYNC_RETRY_INTERVAL_MS);
+
+    expect(server.countRequests('/designs/generate')).toBe(uploadCount);
+  });
 });
 
 describe('a full disk', () => {

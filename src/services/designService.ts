@@ -51,6 +51,9 @@ export function createDesignService(
         return 'unreachable';
       }
       const design = records.findDesign(designId);
+      if (design && refunds.canSettleLater(design)) {
+        return 'unreachable';
+      }
       if (wasFailed && design?.status === 'done') {
         return 'recovered';
       }

@@ -30,11 +30,12 @@ export function createRefundService(
   }
 
   async function recoverResult(design: Design): Promise<void> {
+    blockedDesignIds.delete(design.id);
     try {
       await results.fetchResult(design);
     } catch (error) {
       const errorCode = getDesignErrorCode(error);
-      if (!TRANSIENT_ERROR_CODES.includes(errorCode)) {
+      if (!TRANSIENT_ERROR_CODES.includes(errorCode) || isApiError(error, 'design_conflict')) {
         blockedDesignIds.add(design.id);
       }
       await markFailed(design.id, errorCode);
@@ -64,12 +65,15 @@ export function createRefundService(
     return true;
   });
 
+  /** True while a later attempt may still refund the design, or fetch its paid image. */
+  function canSettleLater(design: Design): boolean {
+    return design.isRefundPending && !blockedDesignIds.has(design.id);
+  }
+
   async function settlePendingRefunds(): Promise<void> {
-    const pendingDesigns = records
-      .getDesigns()
-      .filter(design => design.isRefundPending && !blockedDesignIds.has(design.id));
+    const pendingDesigns = records.getDesigns().filter(canSettleLater);
     await Promise.all(pendingDesigns.map(design => settleRefund(design.id)));
   }
 
-  return { markFailed, settleRefund, settlePendingRefunds };
+  return { markFailed, settleRefund, canSettleLater, settlePendingRefunds };
 }

@@ -16,7 +16,7 @@ export type DeleteOutcome =
   | 'deleted'
   /** The failed design had been paid for. It was fetched and kept. */
   | 'recovered'
-  /** The server must first confirm the design's refund. */
+  /** The server must first confirm the design's refund, or deliver its paid image. */
   | 'unreachable'
   | 'failed';
 

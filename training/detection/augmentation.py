@@ -10,6 +10,8 @@ from lunula.tryon.detection.geometry import FloatArray
 from lunula.tryon.nail import RgbImage
 
 LUMA_WEIGHTS = np.array([0.299, 0.587, 0.114])
+EXPOSURE_RANGES = ((0.35, 0.8), (0.8, 1.2), (1.2, 1.6))
+EXPOSURE_RANGE_SHARES = (0.2, 0.68, 0.12)
 
 
 def sample_log_uniform(random: Generator, low: float, high: float) -> float:
@@ -34,7 +36,7 @@ def change_color(random: Generator, image: RgbImage) -> RgbImage:
     mixing = saturation * np.eye(3) + (1 - saturation) * LUMA_WEIGHTS
     mixing += random.normal(0, 0.02, (3, 3))
     warmth = random.normal(0.02, 0.09)
-    exposure = random.uniform(0.35, 0.8) if random.random() < 0.2 else random.uniform(0.8, 1.2)
+    exposure = random.uniform(*random.choice(EXPOSURE_RANGES, p=EXPOSURE_RANGE_SHARES))
     gains = exposure * np.exp([warmth, random.normal(0, 0.025), -warmth])
     black_level = max(0.0, random.normal(0, 0.05))
     tones = np.linspace(0, 1, 256)[:, None] ** math.exp(random.normal(0.05, 0.25))

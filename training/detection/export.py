@@ -52,7 +52,7 @@ def main() -> None:
     arguments = parser.parse_args()
     for name, network, dynamic_axes in (
         ("locator", Locator(), {2: "height", 3: "width"}),
-        ("refiner", Refiner(), {0: "batch"}),
+        ("refiner", Refiner(), {}),
     ):
         network.load_state_dict(torch.load(arguments.run_directory / f"{name}.pt"))
         export_network(network, dynamic_axes, arguments.output_directory / f"{name}.onnx")

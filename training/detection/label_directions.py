@@ -47,9 +47,9 @@ def combine_directions(nail: LabelledNail, estimates: list[FloatArray]) -> Float
     if not estimates or estimates[0] @ estimates[-1] < MIN_AGREEMENT_COSINE:
         return None
     direction = normalize_vector(np.sum(estimates, axis=0))
-    variances, axes = np.linalg.eigh(nail.covariance)
+    _, axes = np.linalg.eigh(nail.covariance)
     cosine = float(axes[:, 1] @ direction)
-    if variances[1] > MIN_ELONGATION**2 * variances[0] and abs(cosine) > MIN_AGREEMENT_COSINE:
+    if nail.elongation > MIN_ELONGATION and abs(cosine) > MIN_AGREEMENT_COSINE:
         return normalize_vector(axes[:, 1] * cosine)
     return direction
 

@@ -91,7 +91,7 @@ def predict_direction(
     for index in range(DIRECTION_TRIAL_COUNT):
         start = get_rotation_matrix(2 * math.pi * index / DIRECTION_TRIAL_COUNT)[0]
         pose = NailPose(nail.center, nail.size, start)
-        segmentation = refiner.segment_nail(pyramid, pose, average_with_mirror=False)
+        segmentation = refiner.segment_nail(pyramid, pose)
         if segmentation is None:
             return None
         directions.append(segmentation.pose.direction)

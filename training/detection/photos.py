@@ -30,6 +30,12 @@ class LabelledNail:
     def size(self) -> float:
         return get_nail_size(self.covariance)
 
+    @property
+    def elongation(self) -> float:
+        """The ratio of the longer principal axis to the shorter."""
+        shorter, longer = np.linalg.eigvalsh(self.covariance).clip(min=0.1)
+        return float(np.sqrt(longer / shorter))
+
 
 @dataclass(frozen=True, eq=False)
 class LabelledPhoto:

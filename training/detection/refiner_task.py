@@ -33,6 +33,9 @@ HARD_NEGATIVE_SHARE = 0.2
 HARD_POSITIVE_SHARE = 0.25
 RANDOM_DIRECTION_SHARE = 0.07
 MIN_NAIL_SIZE = 4.5
+SMALL_JITTER = 0.1
+LARGE_JITTER = 0.25
+LARGE_JITTER_SHARE = 0.3
 
 
 def sample_direction(random: Generator) -> FloatArray:
@@ -65,8 +68,9 @@ def sample_example(
 ) -> tuple[RgbImage, list[NDArray[np.float32]]]:
     photo, pose, nail = sample_subject(random, training_set)
     # The jitter imitates the locator's errors in centre, size and direction.
-    center = pose.center + random.normal(0, 0.1 * pose.size, 2)
-    jitter = math.exp(random.normal(0, 0.16)) * get_rotation_matrix(random.normal(0, 0.28))
+    spread = LARGE_JITTER if random.random() < LARGE_JITTER_SHARE else SMALL_JITTER
+    center = pose.center + random.normal(0, 0.7 * spread * pose.size, 2)
+    jitter = math.exp(random.normal(0, spread)) * get_rotation_matrix(random.normal(0, 0.28))
     linear = jitter @ sample_distortion(random) @ get_upright_matrix(pose)
     transform = get_crop_transform(linear, center, REFINER_INPUT_SIDE)
     image = ImagePyramid(photo.image).warp(transform, REFINER_INPUT_SIDE, REFINER_INPUT_SIDE)

@@ -12,6 +12,7 @@ from lunula.tryon.detection.geometry import NailPose
 NO_NAILS_SHARE = 0.07
 MAX_RENDER_SHARE = 0.3
 RENDER_COUNT_AT_MAX_SHARE = 500
+MIN_LONG_NAIL_ELONGATION = 2.8
 
 
 class TrainingSet:
@@ -41,6 +42,13 @@ class TrainingSet:
         self.hard_positives = [
             (photos[photo_id], photos[photo_id].nails[nail_index])
             for photo_id, nail_index in examples["positives"]
+        ]
+        # Long nails and side-on slivers are rare, and their tips are the part most often missed.
+        self.hard_positives += [
+            (photo, nail)
+            for photo in self._hands
+            for nail in photo.nails
+            if nail.elongation >= MIN_LONG_NAIL_ELONGATION
         ]
         self.hard_negatives = [
             (photos[photo_id], NailPose(np.array(center), size, np.array(direction)))

@@ -15,7 +15,8 @@ from lunula.tryon.options import PhotoKind
 
 LOCATOR_WEIGHTS_PATH = Path(__file__).parent / "weights" / "locator.onnx"
 REFINER_WEIGHTS_PATH = Path(__file__).parent / "weights" / "refiner.onnx"
-MIN_FIRST_PASS_PROBABILITY = 0.1
+MIN_PROPOSAL_SCORE = 0.1
+MIN_FIRST_PASS_PROBABILITY = 0.2
 
 
 class NailDetector:
@@ -40,14 +41,16 @@ class NailDetector:
         return [candidate for candidate in candidates if candidate is not None]
 
     def _refine_proposal(self, pyramid: ImagePyramid, proposal: Proposal) -> DetectedNail | None:
+        if proposal.score < MIN_PROPOSAL_SCORE:
+            return None
         # The first pass corrects the pose, so that the second sees a centred, upright nail.
-        first = self._refiner.segment_nail(pyramid, proposal.pose, average_with_mirror=False)
+        first = self._refiner.segment_nail(pyramid, proposal.pose)
         if first is None or first.probability < MIN_FIRST_PASS_PROBABILITY:
             return None
-        second = self._refiner.segment_nail(pyramid, first.pose, average_with_mirror=True)
+        second = self._refiner.segment_nail(pyramid, first.pose)
         if second is None:
             return None
-        probability = (first.probability + 2 * second.probability) / 3
+        probability = (first.probability + second.probability) / 2
         return DetectedNail(
             outline=second.outline,
             direction=second.pose.direction.astype(np.float32),

@@ -16,16 +16,28 @@ from lunula.tryon.detection.geometry import (
 from lunula.tryon.detection.network import Network, apply_sigmoid
 from lunula.tryon.options import PhotoKind
 
-# Toenails are smaller than fingernails in an ordinary photo.
-OVERVIEW_PIXEL_COUNTS = {PhotoKind.HAND: 352**2, PhotoKind.FOOT: 480**2}
 DETAIL_PIXEL_COUNT = 448**2
-DETAIL_NAIL_SIZE = 22.0
-DETAIL_MARGIN_NAIL_SIZES = 7.0
 INPUT_SIDE_MULTIPLE = 32
 MAX_INPUT_SIDE = 1024
 MIN_SCORE = 0.08
 MAX_PROPOSAL_COUNT = 20
 SAME_NAIL_DISTANCE_RATIO = 0.5
+
+
+@dataclass(frozen=True)
+class ViewSettings:
+    overview_pixel_count: int
+    detail_nail_size: float
+    """The size in pixels to which the detail view scales the median nail."""
+    detail_margin: float
+    """The detail view's margin around the nails, in nail sizes."""
+
+
+# Toenails are smaller in an ordinary photo than fingernails, and closer together.
+VIEW_SETTINGS = {
+    PhotoKind.HAND: ViewSettings(304**2, detail_nail_size=22, detail_margin=5.5),
+    PhotoKind.FOOT: ViewSettings(480**2, detail_nail_size=28, detail_margin=4),
+}
 
 
 @dataclass(frozen=True)
@@ -41,11 +53,12 @@ class Locator:
     def propose_nails(self, pyramid: ImagePyramid, kind: PhotoKind) -> list[Proposal]:
         """Return proposals in order of descending score."""
         image_size = pyramid.image_size
-        scale = math.sqrt(OVERVIEW_PIXEL_COUNTS[kind] / image_size.prod())
+        settings = VIEW_SETTINGS[kind]
+        scale = math.sqrt(settings.overview_pixel_count / image_size.prod())
         overview = self._scan_region(pyramid, np.zeros(2), image_size, scale, is_mirrored=False)
         if not overview:
             return []
-        origin, size, scale = get_detail_view(overview, image_size)
+        origin, size, scale = get_detail_view(overview, image_size, settings)
         detail = self._scan_region(pyramid, origin, size, scale, is_mirrored=True)
         return merge_proposals(overview, detail)
 
@@ -63,7 +76,7 @@ class Locator:
         scales = np.array([-scale if is_mirrored else scale, scale])
         offset = (input_size - 1) / 2 - scales * (origin + (size - 1) / 2)
         view = pyramid.warp(np.column_stack([np.diag(scales), offset]), *input_size.astype(int))
-        output = self._network.run(view[None])[0][0]
+        [output] = self._network.run_inference(view)
         scores = apply_sigmoid(output[0])
         is_peak = (scores >= MIN_SCORE) & (scores == cv2.dilate(scores, np.ones((3, 3), np.uint8)))
         proposals = []
@@ -79,16 +92,16 @@ class Locator:
 
 
 def get_detail_view(
-    proposals: list[Proposal], image_size: FloatArray
+    proposals: list[Proposal], image_size: FloatArray, settings: ViewSettings
 ) -> tuple[FloatArray, FloatArray, float]:
     """Return the origin, size and scale of a region around the strongest `proposals`."""
     poses = [item.pose for item in proposals if item.score >= 0.5 * proposals[0].score]
     nail_size = float(np.median([pose.size for pose in poses]))
     centers = np.array([pose.center for pose in poses]).clip(0, image_size)
-    margin = DETAIL_MARGIN_NAIL_SIZES * nail_size
+    margin = settings.detail_margin * nail_size
     origin = np.maximum(centers.min(axis=0) - margin, 0)
     size = np.minimum(centers.max(axis=0) + margin, image_size) - origin
-    scale = min(DETAIL_NAIL_SIZE / nail_size, math.sqrt(DETAIL_PIXEL_COUNT / size.prod()))
+    scale = min(settings.detail_nail_size / nail_size, math.sqrt(DETAIL_PIXEL_COUNT / size.prod()))
     return origin, size, scale
 
 

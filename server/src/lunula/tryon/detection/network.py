@@ -1,8 +1,10 @@
-"""An ONNX network that takes a batch of RGB images."""
+"""An ONNX network that takes an RGB image."""
 
 import numpy as np
 import onnxruntime
 from numpy.typing import NDArray
+
+from lunula.tryon.nail import RgbImage
 
 
 class Network:
@@ -16,10 +18,11 @@ class Network:
             weights, options, providers=["CPUExecutionProvider"]
         )
 
-    def run(self, images: NDArray[np.uint8]) -> list[NDArray[np.float32]]:
-        """Return the outputs for `images` of shape (batch, height, width, 3)."""
-        inputs = np.ascontiguousarray(images.transpose(0, 3, 1, 2), np.float32) / 255
-        return [np.asarray(output) for output in self._session.run(None, {"images": inputs})]
+    def run_inference(self, image: RgbImage) -> list[NDArray[np.float32]]:
+        """Return the outputs for `image`, without their batch axis."""
+        batch = np.ascontiguousarray(image.transpose(2, 0, 1)[None], np.float32)
+        batch /= 255
+        return [np.asarray(output[0]) for output in self._session.run(None, {"images": batch})]
 
 
 def apply_sigmoid(logits: NDArray[np.float32]) -> NDArray[np.float32]:

@@ -36,23 +36,17 @@ class Refiner:
     def __init__(self, weights: bytes) -> None:
         self._network = Network(weights)
 
-    def segment_nail(
-        self, pyramid: ImagePyramid, pose: NailPose, *, average_with_mirror: bool
-    ) -> Segmentation | None:
+    def segment_nail(self, pyramid: ImagePyramid, pose: NailPose) -> Segmentation | None:
         """Return the nail near `pose`, or None when the predicted mask is empty."""
         transform = get_crop_transform(get_upright_matrix(pose), pose.center, REFINER_INPUT_SIDE)
         crop = pyramid.warp(transform, REFINER_INPUT_SIDE, REFINER_INPUT_SIDE)
-        crops = np.stack([crop, crop[:, ::-1]] if average_with_mirror else [crop])
-        mask_logits, summaries = self._network.run(crops)
-        mask_logits[1:] = mask_logits[1:, ..., ::-1]
-        summaries[1:, 1] *= -1
-        crop_outline = trace_outline(mask_logits.mean(axis=0)[0])
+        [mask_logits], summary = self._network.run_inference(crop)
+        crop_outline = trace_outline(mask_logits)
         if crop_outline is None:
             return None
         inverse = np.linalg.inv(transform[:, :2])
         outline = ((crop_outline - transform[:, 2]) @ inverse.T).astype(np.float32)
         center, covariance = get_center_and_covariance(cv2.moments(outline))
-        summary = summaries.mean(axis=0)
         direction = normalize_vector(inverse @ summary[1:])
         return Segmentation(
             NailPose(center, get_nail_size(covariance), direction),

@@ -4,9 +4,8 @@ import cv2
 
 from lunula.tryon.nail import DetectedNail
 
-MIN_BEST_CONFIDENCE = 0.58
-"""A photo needs one nail this certain; weaker candidates only count beside such a nail."""
-MIN_CONFIDENCE = 0.4
+MIN_CONFIDENCE_BY_POSITION = (0.58, 0.38, 0.38, 0.38, 0.28)
+"""Nails come in fives: the first of each five must be certain, and the last is expected."""
 MAX_OVERLAP_RATIO = 0.4
 MIN_WIDTH = 3
 MAX_LENGTH_TO_WIDTH_RATIO = 10
@@ -14,13 +13,12 @@ MAX_LENGTH_TO_WIDTH_RATIO = 10
 
 def select_nails(candidates: list[DetectedNail]) -> list[DetectedNail]:
     """Return the accepted candidates in order of descending confidence."""
-    ranked = sorted(filter(is_drawable, candidates), key=lambda nail: -nail.confidence)
-    if not ranked or ranked[0].confidence < MIN_BEST_CONFIDENCE:
-        return []
     nails: list[DetectedNail] = []
-    for candidate in ranked:
-        is_duplicate = any(get_overlap_ratio(candidate, nail) > MAX_OVERLAP_RATIO for nail in nails)
-        if candidate.confidence >= MIN_CONFIDENCE and not is_duplicate:
+    for candidate in sorted(filter(is_drawable, candidates), key=lambda nail: -nail.confidence):
+        position = len(nails) % len(MIN_CONFIDENCE_BY_POSITION)
+        if candidate.confidence < MIN_CONFIDENCE_BY_POSITION[position]:
+            break
+        if all(get_overlap_ratio(candidate, nail) <= MAX_OVERLAP_RATIO for nail in nails):
             nails.append(candidate)
     return nails
 

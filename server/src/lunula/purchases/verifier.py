@@ -30,7 +30,7 @@ class PurchaseState:
     product_id: ProductId
     order_id: str | None = None
     owner_id: UUID | None = None
-    """The `publicId` that the app gave to the store at purchase time."""
+    """The `publicId` that the buyer gave to the store. A posted receipt overrides it."""
     needs_acknowledgement: bool = False
     replaced_transaction_id: str | None = field(default=None, repr=False)
 
@@ -89,13 +89,6 @@ class StoreVerifier(Protocol):
 
     def fetch_voided_purchases(self) -> list[VoidedPurchase]:
         return []
-
-
-def parse_owner_id(value: str | None) -> UUID | None:
-    try:
-        return UUID(value) if value else None
-    except ValueError:
-        return None
 
 
 def parse_product_id(value: str | None) -> ProductId:

@@ -8,6 +8,7 @@ import math
 from collections.abc import Callable
 from datetime import UTC, datetime
 from typing import TypeVar
+from uuid import UUID
 
 import httpx
 from appstoreserverlibrary.models.AutoRenewStatus import AutoRenewStatus
@@ -39,7 +40,6 @@ from lunula.purchases.verifier import (
     StoreUnavailableError,
     StoreVerifier,
     SubscriptionState,
-    parse_owner_id,
     parse_product_id,
 )
 
@@ -148,7 +148,7 @@ def _to_pack_state(transaction: Transaction) -> PackState:
         transaction_id=_require_field(transaction.originalTransactionId, "originalTransactionId"),
         product_id=ProductId.PACK,
         order_id=transaction.transactionId,
-        owner_id=parse_owner_id(transaction.appAccountToken),
+        owner_id=_parse_owner_id(transaction.appAccountToken),
         credits=credits,
         refunded_credits=refunded_credits,
     )
@@ -169,7 +169,7 @@ def _to_subscription_state(
         transaction_id=_require_field(transaction.originalTransactionId, "originalTransactionId"),
         product_id=parse_product_id(transaction.productId),
         order_id=transaction.transactionId,
-        owner_id=parse_owner_id(transaction.appAccountToken),
+        owner_id=_parse_owner_id(transaction.appAccountToken),
         period_start=_to_datetime(_require_field(transaction.purchaseDate, "purchaseDate")),
         expires_at=_to_datetime(expiry_time),
         is_active=(status == Status.ACTIVE or is_in_grace_period) and not is_revoked,
@@ -177,6 +177,13 @@ def _to_subscription_state(
         is_renewal=transaction.transactionReason is not TransactionReason.PURCHASE,
         is_in_grace_period=is_in_grace_period,
     )
+
+
+def _parse_owner_id(value: str | None) -> UUID | None:
+    try:
+        return UUID(value) if value else None
+    except ValueError:
+        return None
 
 
 def _require_field(value: PayloadT | None, field_name: str) -> PayloadT:

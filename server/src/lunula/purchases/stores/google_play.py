@@ -18,7 +18,6 @@ from lunula.purchases.verifier import (
     StoreVerifier,
     SubscriptionState,
     VoidedPurchase,
-    parse_owner_id,
     parse_product_id,
 )
 
@@ -77,7 +76,6 @@ def _to_pack_state(purchase: ProductPurchase, token: str) -> PackState:
         transaction_id=token,
         product_id=ProductId.PACK,
         order_id=purchase.order_id,
-        owner_id=parse_owner_id(purchase.obfuscated_external_account_id),
         needs_acknowledgement=is_purchased and not purchase.acknowledgement_state,
         credits=purchase.quantity * CREDITS_PER_PACK,
         refunded_credits=(purchase.quantity - paid_quantity) * CREDITS_PER_PACK,
@@ -118,9 +116,6 @@ def _to_subscription_state(purchase: SubscriptionPurchase, token: str) -> Subscr
         transaction_id=token,
         product_id=product_id,
         order_id=item.latest_successful_order_id,
-        owner_id=parse_owner_id(
-            purchase.external_account_identifiers.obfuscated_external_account_id
-        ),
         needs_acknowledgement=(
             state in ACTIVE_STATES
             and purchase.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING"

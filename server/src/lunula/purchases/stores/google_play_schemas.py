@@ -23,7 +23,6 @@ class ProductPurchase(CamelCaseModel):
     order_id: str | None = None
     quantity: PositiveInt = 1
     refundable_quantity: int | None = Field(default=None, ge=0)
-    obfuscated_external_account_id: str | None = None
 
 
 class AutoRenewingPlan(CamelCaseModel):
@@ -42,10 +41,6 @@ class SubscriptionLineItem(CamelCaseModel):
     item_replacement: ItemReplacement = ItemReplacement()
 
 
-class ExternalAccountIdentifiers(CamelCaseModel):
-    obfuscated_external_account_id: str | None = None
-
-
 class SubscriptionPurchase(CamelCaseModel):
     subscription_state: str
     line_items: list[SubscriptionLineItem]
@@ -53,7 +48,6 @@ class SubscriptionPurchase(CamelCaseModel):
     acknowledgement_state: str | None = None
     linked_purchase_token: str | None = None
     test_purchase: dict[str, object] | None = None
-    external_account_identifiers: ExternalAccountIdentifiers = ExternalAccountIdentifiers()
 
 
 class VoidedPurchaseEntry(CamelCaseModel):

@@ -20,7 +20,7 @@ export default async function startServers(): Promise<() => Promise<void>> {
   async function removeResources(): Promise<void> {
     await api.stopApi();
     await rm(outDir, { recursive: true });
-    await queryDatabase('postgres', `DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
+    await queryDatabase('postgres', `DROP DATABASE IF EXISTS ${databaseName}`);
   }
 
   try {

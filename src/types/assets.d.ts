@@ -2,8 +2,3 @@ declare module '*.jpg' {
   const source: import('react-native').ImageSourcePropType;
   export default source;
 }
-
-declare module '*.png' {
-  const source: import('react-native').ImageSourcePropType;
-  export default source;
-}

@@ -26,7 +26,7 @@ describe('editing a design', () => {
     expect(app.getDesigns()).toMatchObject([{ isFavorite: false }]);
   });
 
-  it('cuts a brief at 280 characters without splitting an emoji', async () => {
+  it('truncates a brief at 280 characters without splitting an emoji', async () => {
     const { app, design } = await launchWithDesign();
 
     await app.designs.setBrief(design.id, `a${'💅'.repeat(300)}`);

@@ -35,7 +35,7 @@ describe('the cached entitlement', () => {
     expect(getPackCredits(app)).toBe(10);
   });
 
-  it('is not replaced by a response that was overtaken by a push', async () => {
+  it('is not replaced by a response that is older than a push', async () => {
     const { launchApp, server } = createTestDevice();
     const app = await launchApp();
 

@@ -21,7 +21,7 @@ class DatabaseSetupError(Exception):
 def prepare_database(database_url: str) -> None:
     """Create the database if it is missing, and migrate it."""
     try:
-        _connect(database_url).close()
+        _open_connection(database_url).close()
     except psycopg.OperationalError:
         _create_database(database_url)
     engine = create_database_engine(database_url)
@@ -39,7 +39,7 @@ def create_temporary_database() -> Iterator[str]:
     try:
         yield database_url
     finally:
-        with _connect(database_url, "postgres") as connection:
+        with _open_connection(database_url, "postgres") as connection:
             # DROP DATABASE WITH (FORCE) fails for an ordinary role while autovacuum is connected.
             connection.execute(
                 "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
@@ -52,7 +52,7 @@ def create_temporary_database() -> Iterator[str]:
 def _create_database(database_url: str) -> None:
     database_name = make_url(database_url).database or ""
     try:
-        with _connect(database_url, "postgres") as connection:
+        with _open_connection(database_url, "postgres") as connection:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
     except psycopg.errors.InsufficientPrivilege:
         raise DatabaseSetupError(
@@ -73,7 +73,7 @@ def _describe_connection_error(error_text: str) -> str:
     return f"Cannot connect to PostgreSQL ({reason}): start it, or set DATABASE_URL."
 
 
-def _connect(database_url: str, database_name: str | None = None) -> psycopg.Connection:
+def _open_connection(database_url: str, database_name: str | None = None) -> psycopg.Connection:
     url = make_url(database_url).set(drivername="postgresql", database=database_name)
     return psycopg.connect(
         url.render_as_string(hide_password=False),

@@ -36,17 +36,17 @@ test('the divider shows only the design at the far left and only the photo at th
   await app.launch({ ledger: { packCredits: 1 }, model: 'fixed_image' });
   await app.createDesign({ color: 'Cherry red' });
   const designColor = [...Buffer.from(getNailColor('cherry_red').hex.slice(1), 'hex')];
-  async function measureDesignShare() {
+  async function measureDesignFraction() {
     const pixels = await readScreenPixels(page, { left: 4, top: 260, width: 382, height: 1 });
     return pixels.filter(pixel => isSameColor(pixel, designColor)).length / pixels.length;
   }
-  await expect.poll(measureDesignShare).toBeCloseTo(0.5, 1);
+  await expect.poll(measureDesignFraction).toBeCloseTo(0.5, 1);
 
   await app.dragDivider(0);
-  await expect.poll(measureDesignShare).toBe(1);
+  await expect.poll(measureDesignFraction).toBe(1);
 
   await app.dragDivider(1);
-  await expect.poll(measureDesignShare).toBe(0);
+  await expect.poll(measureDesignFraction).toBe(0);
 });
 
 test('a balance of 0 opens Store and keeps the draft', async ({ app, page }) => {
@@ -74,7 +74,7 @@ test('a pack gives 10 credits, and one design leaves 9', async ({ app }) => {
   await expect(app.getText('9 pack credits')).toBeVisible();
 });
 
-test('a used-up weekly plan opens Store without a generation call', async ({ app, page }) => {
+test('an exhausted weekly plan opens Store without a generation call', async ({ app, page }) => {
   await app.launch({ ledger: { plan: 'weekly', planUsed: 5 } });
   const designRequests = collectDesignRequests(page);
 

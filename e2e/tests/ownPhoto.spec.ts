@@ -15,7 +15,7 @@ const EXIF_SEGMENT = Buffer.from(
   'hex',
 );
 
-test('a bought pack paints the nails on a photo from disk for one credit', async ({
+test('a design on a photo from disk recolours the nails for one pack credit', async ({
   app,
   page,
 }) => {

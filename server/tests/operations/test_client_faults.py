@@ -1,4 +1,4 @@
-"""Clients that go away in the middle of a request, over a real socket."""
+"""Clients that disconnect in the middle of a request, over a real socket."""
 
 import socket
 
@@ -24,7 +24,7 @@ def send_generation(user, design_id, image, body_fraction=1.0):
     return connection
 
 
-def test_client_gone_mid_upload_is_not_charged(live_user, image, model, clock):
+def test_disconnect_mid_upload_is_not_charged(live_user, image, model, clock):
     send_generation(live_user, live_user.reserve_design(), image, body_fraction=0.5).close()
     clock.advance_time(seconds=90)
 
@@ -32,7 +32,7 @@ def test_client_gone_mid_upload_is_not_charged(live_user, image, model, clock):
     assert model.render_count == 0
 
 
-def test_client_gone_mid_render_is_refunded(live_user, image, model):
+def test_disconnect_mid_render_is_refunded(live_user, image, model):
     model.pause_rendering()
     with send_generation(live_user, live_user.reserve_design(), image):
         wait_until(lambda: model.render_count == 1)
@@ -43,7 +43,7 @@ def test_client_gone_mid_render_is_refunded(live_user, image, model):
     wait_until(lambda: live_user.get_balance() == 10)
 
 
-def test_client_gone_mid_response_recovers_design_for_one_credit(live_user, image):
+def test_disconnect_mid_response_recovers_design_for_one_credit(live_user, image):
     design_id = live_user.reserve_design()
     with send_generation(live_user, design_id, image) as connection:
         assert connection.recv(12) == b"HTTP/1.1 200"

@@ -19,7 +19,7 @@ SERVER_ROOT = REPOSITORY_ROOT / "server"
 
 @pytest.fixture(autouse=True)
 def _isolate_commands(tmp_path, monkeypatch):
-    """Keep a developer's `.env` away from the commands, and their log setup away from pytest."""
+    """Stop the commands from reading a developer's `.env` and from reconfiguring logging."""
     monkeypatch.chdir(tmp_path)
     monkeypatch.setattr("lunula.logging_config.configure_logging", lambda log_level: None)
 

@@ -87,11 +87,12 @@ def test_store_decides_plan_rather_than_posted_product_id(user, app_store):
     assert user.redeem_receipt(receipt)["plan"] == "weekly"
 
 
-def test_receipts_signed_before_refund_grant_nothing(user, app_store):
-    for receipt in (app_store.buy_pack(), app_store.buy_plan("lunula.yearly")):
-        app_store.refund_purchase(receipt)
+@pytest.mark.parametrize("is_pack", [True, False])
+def test_receipt_signed_before_refund_grants_nothing(user, app_store, is_pack):
+    receipt = app_store.buy_pack() if is_pack else app_store.buy_plan("lunula.yearly")
+    app_store.refund_purchase(receipt)
 
-        assert user.redeem_receipt(receipt)["balance"] == 0
+    assert user.redeem_receipt(receipt)["balance"] == 0
 
 
 def test_upgrade_sets_anchor(user, app_store, clock):

@@ -27,11 +27,13 @@ def test_pack_grants_ten_credits_for_each_paid_unit(user, google_play):
     assert user.redeem_receipt(receipt)["packCredits"] == 20
 
 
-def test_recorded_purchases_are_acknowledged(user, google_play):
-    for receipt in (google_play.buy_pack(), google_play.buy_plan("lunula.monthly")):
-        user.redeem_receipt(receipt)
+@pytest.mark.parametrize("is_pack", [True, False])
+def test_recorded_purchase_is_acknowledged(user, google_play, is_pack):
+    receipt = google_play.buy_pack() if is_pack else google_play.buy_plan("lunula.monthly")
 
-        assert google_play.is_acknowledged(receipt)
+    user.redeem_receipt(receipt)
+
+    assert google_play.is_acknowledged(receipt)
 
 
 def test_test_purchases_are_granted_and_recorded_as_sandbox(user, google_play, engine):

@@ -14,7 +14,7 @@ from tests.helpers.icc_profiles import create_display_p3_profile, create_srgb_pr
 from tests.helpers.images import HAND_SAMPLE_PATH, create_flat_image, save_image
 
 SAMPLE = Image.open(HAND_SAMPLE_PATH).convert("RGB").resize((576, 768))
-# How a camera stores an upright picture under each EXIF orientation.
+# How a camera stores an upright image under each EXIF orientation.
 STORAGE_TRANSPOSITIONS = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
     3: Image.Transpose.ROTATE_180,
@@ -73,7 +73,7 @@ def test_exif_orientation_is_applied_outside_jpeg(image_format):
         ("RGB", "MPO", {"save_all": True, "append_images": [Image.new("RGB", (64, 64))]}),
     ],
 )
-def test_ordinary_encodings_decode_to_same_picture(mode, image_format, options):
+def test_ordinary_encodings_decode_to_same_image(mode, image_format, options):
     image = SAMPLE.convert(mode)
 
     assert_decodes_to(save_image(image, image_format, quality=95, **options), image)

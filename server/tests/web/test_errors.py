@@ -45,7 +45,11 @@ def test_unhandled_exception_returns_500_with_request_id(user, services, monkeyp
     assert response.headers["X-Request-ID"] in response.json()["message"]
 
 
-def test_health_reports_model_readiness(client, model):
+def test_health_reports_readiness(client):
     assert client.get("/health").json() == {"isDatabaseReady": True, "isModelReady": True}
+
+
+def test_health_returns_503_while_model_is_not_ready(client, model):
     model.is_loaded = False
+
     assert get_error(client.get("/health")) == (503, "server_busy")

@@ -17,7 +17,7 @@ def post_user(app, address):
 
 
 @pytest.mark.settings(rate_limit_user_creation="2/hour")
-def test_limit_lifts_after_retry_after(client, clock):
+def test_limit_resets_after_retry_after(client, clock):
     client.post("/users")
     clock.advance_time(minutes=10)
     client.post("/users")

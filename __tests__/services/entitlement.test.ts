@@ -39,7 +39,7 @@ describe('the cached entitlement', () => {
     const { launchApp, server } = createTestDevice();
     const app = await launchApp();
 
-    const refresh = app.entitlement.refresh();
+    const refresh = app.entitlement.refreshEntitlement();
     FakeSocket.instances[0].receive({ ...server.getEntitlement(), packCredits: 10 });
     await refresh;
 
@@ -51,7 +51,7 @@ describe('the cached entitlement', () => {
     const app = await launchApp();
     server.adapter = async config => ({ status: 200, headers: {}, config, data: '<html>' });
 
-    expect(await app.entitlement.refresh()).toBe(false);
+    expect(await app.entitlement.refreshEntitlement()).toBe(false);
     expect(getPackCredits(app)).toBe(3);
   });
 });

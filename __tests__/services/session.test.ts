@@ -15,7 +15,7 @@ it('creates the user on a later request when the first attempt failed', async ()
   const app = await launchApp();
   server.errorCodesByPath.clear();
 
-  expect(await app.entitlement.refresh()).toBe(true);
+  expect(await app.entitlement.refreshEntitlement()).toBe(true);
 });
 
 describe('a keychain error', () => {
@@ -28,7 +28,7 @@ describe('a keychain error', () => {
     const app = await launchApp();
     scenario.setState({ keychain: 'readable' });
 
-    expect(await app.entitlement.refresh()).toBe(true);
+    expect(await app.entitlement.refreshEntitlement()).toBe(true);
     expect(server.appUserIds.size).toBe(1);
   });
 
@@ -47,7 +47,10 @@ it('replaces an unknown user once for parallel requests', async () => {
   const app = await launchApp();
   server.appUserIds.clear();
 
-  const results = await Promise.all([app.entitlement.refresh(), app.entitlement.refresh()]);
+  const results = await Promise.all([
+    app.entitlement.refreshEntitlement(),
+    app.entitlement.refreshEntitlement(),
+  ]);
 
   expect(results).toEqual([true, true]);
   expect([...server.appUserIds]).toEqual([await platform.secureStorage.readAppUserId()]);
@@ -58,7 +61,7 @@ it('keeps the user after any other authentication error', async () => {
   const app = await launchApp();
   server.errorCodesByPath.set('/entitlement', 'missing_token');
 
-  await app.entitlement.refresh();
+  await app.entitlement.refreshEntitlement();
 
   expect(server.countRequests('/users')).toBe(1);
 });

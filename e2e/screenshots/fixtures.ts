@@ -40,7 +40,7 @@ export const test = baseTest.extend<DeviceOptions & ScreenshotFixtures>({
   fontScale: [1, { option: true }],
 
   launchApp: async ({ app, insets, fontScale }, runTest) => {
-    await runTest(options => app.launch({ ...options, insets, fontScale }));
+    await runTest(options => app.launchApp({ ...options, insets, fontScale }));
   },
 
   captureScreen: async ({ app, page, fontScale }, runTest, { project }) => {

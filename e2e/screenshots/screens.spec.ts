@@ -75,7 +75,7 @@ test('every screen', async ({ app, page, launchApp, captureScreen }, { project }
   await captureScreen('06-send-brief', 'Your brief');
   await app.returnHome();
 
-  await app.restart();
+  await app.restartApp();
   await captureScreen('01-home', 'Recent designs');
   await app.pressButton('See all');
   await captureScreen('07-gallery', '4 designs');

@@ -16,12 +16,12 @@ test('first launch and connection states', async ({ app, launchApp, captureScree
   await app.returnHome();
 
   await app.setScenario({ network: 'server_down' });
-  await app.restart();
+  await app.restartApp();
   await captureScreen('home-server-down', /can't reach Lunula/);
   await app.setScenario({ network: 'offline' });
   await app.startDesign();
   await captureScreen('builder-offline', 'No connection');
-  await app.restart();
+  await app.restartApp();
   await captureScreen('home-offline-with-draft', 'Continue your design');
 });
 
@@ -47,7 +47,7 @@ test('capture states', async ({ app, page, launchApp, captureScreen }) => {
     cameraView: 'failing',
     libraryPermission: 'blocked',
   });
-  await app.restart();
+  await app.restartApp();
   await app.pressButton('New design');
   await captureScreen('capture-library-blocked', /library access is off/);
   await app.pressButton('Camera');
@@ -78,7 +78,7 @@ test('generation states', async ({ app, launchApp, captureScreen }) => {
 
   await app.pressButton('Retry');
   await app.getText('Painting your nails').waitFor();
-  await app.restart();
+  await app.restartApp();
   await app.pressButton(/Not finished$/);
   await captureScreen('generating-interrupted', 'This design was interrupted');
 
@@ -101,7 +101,7 @@ test('generation states', async ({ app, launchApp, captureScreen }) => {
   await app.pressButton('Start design');
   await captureScreen('generating-refused', "We can't use this photo");
 
-  await app.restart();
+  await app.restartApp();
   await app.pressButton('See all');
   await captureScreen('gallery-failed-designs', 'Not finished');
   await app.returnHome();
@@ -138,7 +138,7 @@ test('result and gallery states', async ({ app, page, launchApp, captureScreen }
   await page.setViewportSize(viewport);
 
   await page.evaluate(() => window.lunulaPreview.deleteFiles('design-'));
-  await app.restart();
+  await app.restartApp();
   await app.pressButton('See all');
   await captureScreen('gallery-missing-image', 'Image missing');
   await page.getByRole('tab', { name: 'Foot' }).click();
@@ -174,12 +174,12 @@ test('store states', async ({ app, launchApp, captureScreen }) => {
   await captureScreen('store-purchase-pending', 'Purchase pending');
 
   await app.setScenario({ purchase: 'store_loading' });
-  await app.restart();
+  await app.restartApp();
   await app.openStore();
   await captureScreen('store-loading', 'Premium plans');
 
   await app.setScenario({ purchase: 'store_unavailable' });
-  await app.restart();
+  await app.restartApp();
   await app.openStore();
   await captureScreen('store-unavailable', "The store isn't available");
 

@@ -27,7 +27,7 @@ export class AppDriver {
   constructor(readonly page: Page) {}
 
   /** Opens Home on a fresh installation, with the user created and the ledger in the cache. */
-  async launch({
+  async launchApp({
     ledger,
     model,
     insets = { top: 0, bottom: 0 },
@@ -41,12 +41,12 @@ export class AppDriver {
     }
     if (ledger) {
       await this.page.evaluate(value => window.lunulaPreview.setLedger(value), ledger);
-      await this.restart();
+      await this.restartApp();
     }
   }
 
   /** Kills the app and opens it again. Stored data, the keychain and the scenario survive. */
-  async restart() {
+  async restartApp() {
     await this.page.reload();
     await expect(this.getButton('New design')).toBeVisible();
   }

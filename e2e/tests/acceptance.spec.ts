@@ -10,14 +10,14 @@ function collectDesignRequests(page) {
 }
 
 test('first launch shows the empty state and a balance of 0', async ({ app }) => {
-  await app.launch();
+  await app.launchApp();
 
   await expect(app.getText('No designs yet')).toBeVisible();
   await expect(app.getText('0 designs left')).toBeVisible();
 });
 
 test('a design on a sample leaves 19 of 20 on a monthly plan', async ({ app, page }) => {
-  await app.launch({ ledger: { plan: 'monthly' } });
+  await app.launchApp({ ledger: { plan: 'monthly' } });
 
   await app.createDesign();
 
@@ -33,7 +33,7 @@ test('the divider shows only the design at the far left and only the photo at th
   page,
 }) => {
   // The fixed image is flat, in the chosen colour, so each pixel shows which image it belongs to.
-  await app.launch({ ledger: { packCredits: 1 }, model: 'fixed_image' });
+  await app.launchApp({ ledger: { packCredits: 1 }, model: 'fixed_image' });
   await app.createDesign({ color: 'Cherry red' });
   const designColor = [...Buffer.from(getNailColor('cherry_red').hex.slice(1), 'hex')];
   async function measureDesignFraction() {
@@ -50,7 +50,7 @@ test('the divider shows only the design at the far left and only the photo at th
 });
 
 test('a balance of 0 opens Store and keeps the draft', async ({ app, page }) => {
-  await app.launch();
+  await app.launchApp();
 
   await app.startDesign({ shape: 'Coffin', length: 'Long', style: 'Jelly' });
   await expect(page.getByRole('heading', { name: 'Store' })).toBeVisible();
@@ -61,7 +61,7 @@ test('a balance of 0 opens Store and keeps the draft', async ({ app, page }) => 
 });
 
 test('a pack gives 10 credits, and one design leaves 9', async ({ app }) => {
-  await app.launch({ model: 'fixed_image' });
+  await app.launchApp({ model: 'fixed_image' });
 
   await app.openStore();
   await app.buyPack();
@@ -75,7 +75,7 @@ test('a pack gives 10 credits, and one design leaves 9', async ({ app }) => {
 });
 
 test('an exhausted weekly plan opens Store without a generation call', async ({ app, page }) => {
-  await app.launch({ ledger: { plan: 'weekly', planUsed: 5 } });
+  await app.launchApp({ ledger: { plan: 'weekly', planUsed: 5 } });
   const designRequests = collectDesignRequests(page);
 
   await app.startDesign();
@@ -86,7 +86,7 @@ test('an exhausted weekly plan opens Store without a generation call', async ({ 
 
 test('the plan is spent before the pack', async ({ app, page }) => {
   const ledger = { plan: 'weekly', planUsed: 4, packCredits: 10 };
-  await app.launch({ ledger, model: 'fixed_image' });
+  await app.launchApp({ ledger, model: 'fixed_image' });
 
   for (const shape of ['Almond', 'Oval']) {
     await app.createDesign({ shape });
@@ -99,7 +99,7 @@ test('the plan is spent before the pack', async ({ app, page }) => {
 });
 
 test('a model error shows the failure and keeps the credit', async ({ app }) => {
-  await app.launch({ ledger: { packCredits: 1 }, model: 'error' });
+  await app.launchApp({ ledger: { packCredits: 1 }, model: 'error' });
 
   await app.startDesign();
 
@@ -110,7 +110,7 @@ test('a model error shows the failure and keeps the credit', async ({ app }) => 
 });
 
 test('starting offline shows "No connection" and charges nothing', async ({ app, page }) => {
-  await app.launch({ ledger: { packCredits: 10 } });
+  await app.launchApp({ ledger: { packCredits: 10 } });
   await app.setScenario({ network: 'offline' });
 
   await app.startDesign();
@@ -120,7 +120,7 @@ test('starting offline shows "No connection" and charges nothing', async ({ app,
 });
 
 test('a denied camera shows an explanation whose button opens settings', async ({ app, page }) => {
-  await app.launch();
+  await app.launchApp();
   await app.setScenario({ cameraPermission: 'denied' });
 
   await app.pressButton('New design');
@@ -132,7 +132,7 @@ test('a denied camera shows an explanation whose button opens settings', async (
 });
 
 test('the share sheet holds the images and the edited brief', async ({ app, page }) => {
-  await app.launch({ ledger: { packCredits: 1 }, model: 'fixed_image' });
+  await app.launchApp({ ledger: { packCredits: 1 }, model: 'fixed_image' });
   await app.createDesign();
 
   await app.pressButton('Send to nail tech');
@@ -149,7 +149,7 @@ test('deleting all designs empties the Gallery and keeps the pack credits', asyn
   app,
   page,
 }) => {
-  await app.launch({ ledger: { packCredits: 10 }, model: 'fixed_image' });
+  await app.launchApp({ ledger: { packCredits: 10 }, model: 'fixed_image' });
   for (const shape of ['Almond', 'Oval', 'Coffin']) {
     await app.createDesign({ shape });
     await app.returnHome();

@@ -19,7 +19,7 @@ test('a design on a photo from disk recolours the nails for one pack credit', as
   app,
   page,
 }) => {
-  await app.launch();
+  await app.launchApp();
   await app.openStore();
   await app.buyPack();
   await app.pressButton('OK');
@@ -46,7 +46,7 @@ test('a design on a photo from disk recolours the nails for one pack credit', as
 });
 
 test('a photo without nails costs nothing', async ({ app, page }) => {
-  await app.launch({ ledger: { packCredits: 10 } });
+  await app.launchApp({ ledger: { packCredits: 10 } });
   await app.pressButton('New design');
   await app.chooseFile(await createBlankJpeg(page, { width: 900, height: 1200 }));
   await app.chooseOptions();
@@ -61,7 +61,7 @@ test('a photo without nails costs nothing', async ({ app, page }) => {
 });
 
 test('a file that is not an image is refused', async ({ app }) => {
-  await app.launch();
+  await app.launchApp();
   await app.pressButton('New design');
 
   await app.chooseFile({ name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') });
@@ -70,7 +70,7 @@ test('a file that is not an image is refused', async ({ app }) => {
 });
 
 test('a photo under 512 px on its short side is refused', async ({ app, page }) => {
-  await app.launch();
+  await app.launchApp();
   await app.pressButton('New design');
 
   await app.chooseFile(await createBlankJpeg(page, { width: 511, height: 900 }));
@@ -79,7 +79,7 @@ test('a photo under 512 px on its short side is refused', async ({ app, page }) 
 });
 
 test("a photo's EXIF rotation is applied", async ({ app, page }) => {
-  await app.launch({ model: 'fixed_image' });
+  await app.launchApp({ model: 'fixed_image' });
   await app.pressButton('New design');
   const jpeg = await readFile(HAND_PHOTO_PATH);
   const buffer = Buffer.concat([jpeg.subarray(0, 2), EXIF_SEGMENT, jpeg.subarray(2)]);

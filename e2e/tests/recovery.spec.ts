@@ -2,11 +2,11 @@ import { expect, test } from '../support/fixtures';
 import { readLedger } from '../support/ledger';
 
 test('a kill during generation returns the credit at the next launch', async ({ app, page }) => {
-  await app.launch({ ledger: { packCredits: 1 }, model: 'slow' });
+  await app.launchApp({ ledger: { packCredits: 1 }, model: 'slow' });
   await app.startDesign();
   await expect.poll(async () => (await readLedger(page)).usage).toEqual(['reserved pack']);
 
-  await app.restart();
+  await app.restartApp();
 
   await expect(app.getButton(/Not finished$/)).toBeVisible();
   await expect(app.getText('1 pack credit')).toBeVisible();
@@ -14,14 +14,14 @@ test('a kill during generation returns the credit at the next launch', async ({ 
 });
 
 test('a kill after the charge delivers the design at the next launch', async ({ app, page }) => {
-  await app.launch({ ledger: { packCredits: 1 }, model: 'fixed_image' });
+  await app.launchApp({ ledger: { packCredits: 1 }, model: 'fixed_image' });
   await app.setScenario({ network: 'lost_response' });
   await app.startDesign();
   await expect(app.getText('Confirming your credit')).toBeVisible();
-  await app.restart();
+  await app.restartApp();
 
   await app.setScenario({ network: 'online' });
-  await app.restart();
+  await app.restartApp();
 
   await app.pressButton('Almond, medium, milky pink, French tip');
   await expect(app.getDivider()).toBeVisible();
@@ -29,7 +29,7 @@ test('a kill after the charge delivers the design at the next launch', async ({ 
 });
 
 test('a cancel returns the credit, and a retry costs one', async ({ app, page }) => {
-  await app.launch({ ledger: { packCredits: 2 }, model: 'slow' });
+  await app.launchApp({ ledger: { packCredits: 2 }, model: 'slow' });
   await app.startDesign();
 
   await app.pressButton('Cancel');
@@ -42,7 +42,7 @@ test('a cancel returns the credit, and a retry costs one', async ({ app, page })
 });
 
 test('a double tap on Start makes one design', async ({ app, page }) => {
-  await app.launch({ ledger: { packCredits: 10 }, model: 'fixed_image' });
+  await app.launchApp({ ledger: { packCredits: 10 }, model: 'fixed_image' });
   await app.chooseSample();
   await app.chooseOptions();
 
@@ -53,30 +53,30 @@ test('a double tap on Start makes one design', async ({ app, page }) => {
 });
 
 test('a kill between payment and the server grants the pack once', async ({ app, page }) => {
-  await app.launch();
+  await app.launchApp();
   await page.route('**/purchases', route => route.abort());
   await app.openStore();
   await app.buyPack();
   await expect(app.getText('Payment received')).toBeVisible();
-  await app.restart();
+  await app.restartApp();
   expect((await readLedger(page)).packCredits).toBe(0);
 
   await page.unrouteAll();
-  await app.restart();
+  await app.restartApp();
 
   await expect(app.getText('10 pack credits')).toBeVisible();
   expect((await readLedger(page)).packCredits).toBe(10);
 });
 
 test('a restore after a reinstall returns the unspent credits only', async ({ app, page }) => {
-  await app.launch({ model: 'fixed_image' });
+  await app.launchApp({ model: 'fixed_image' });
   await app.openStore();
   await app.buyPack();
   await app.pressButton('OK');
   await app.returnHome();
   await app.createDesign();
   await page.evaluate(() => window.lunulaPreview.uninstallApp());
-  await app.launch();
+  await app.launchApp();
 
   await app.openStore();
   await app.pressButton('Restore purchases');
@@ -87,7 +87,7 @@ test('a restore after a reinstall returns the unspent credits only', async ({ ap
 });
 
 test('a change on the server reaches the open app through the socket', async ({ app, page }) => {
-  await app.launch({ ledger: { plan: 'weekly' } });
+  await app.launchApp({ ledger: { plan: 'weekly' } });
   await expect(app.getText('5 of 5 left this week')).toBeVisible();
 
   await page.evaluate(() => window.lunulaPreview.sendSubscriptionEvent('refund'));

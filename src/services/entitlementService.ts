@@ -32,7 +32,7 @@ export function createEntitlementService({ stores, repositories, api }: ServiceC
   }
 
   /** Resolves to whether the server answered. Creates the user on first launch. */
-  async function refresh(): Promise<boolean> {
+  async function refreshEntitlement(): Promise<boolean> {
     const sequenceNumber = ++lastSequenceNumber;
     try {
       applyUpdate(await api.getEntitlement(), sequenceNumber);
@@ -44,5 +44,5 @@ export function createEntitlementService({ stores, repositories, api }: ServiceC
     }
   }
 
-  return { setEntitlement, loadCache, refresh };
+  return { setEntitlement, loadCache, refreshEntitlement };
 }

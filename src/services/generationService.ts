@@ -58,7 +58,7 @@ export function createGenerationService(
     try {
       records.tryUpdateDesign(design.id, { creditSource: await reservation });
       await results.fetchResult(design, signal);
-      entitlement.refresh();
+      entitlement.refreshEntitlement();
     } catch (error) {
       if (!isApiError(error, 'insufficient_credits')) {
         await refunds.markFailed(design.id, getDesignErrorCode(error));
@@ -81,7 +81,7 @@ export function createGenerationService(
       await reservation;
     } catch (error) {
       if (isApiError(error, 'insufficient_credits')) {
-        entitlement.refresh();
+        entitlement.refreshEntitlement();
         return false;
       }
     }
@@ -96,7 +96,7 @@ export function createGenerationService(
     if (!hasCachedCredit()) {
       // A credit that a failed design still holds is returned first, and the cache may be stale.
       await refunds.settlePendingRefunds();
-      if (!(await entitlement.refresh())) {
+      if (!(await entitlement.refreshEntitlement())) {
         return { status: 'unreachable' };
       }
       if (!hasCachedCredit()) {

@@ -77,7 +77,7 @@ export function createPurchaseService(
 
   async function runPurchase(productId: ProductId): Promise<PurchaseOutcome> {
     // No payment starts before the user exists and the server answers.
-    const isReachable = await entitlement.refresh();
+    const isReachable = await entitlement.refreshEntitlement();
     const publicId = stores.entitlement.getState().entitlement?.publicId;
     if (!isReachable || !publicId) {
       return 'unreachable';
@@ -133,7 +133,7 @@ export function createPurchaseService(
   async function openManage(): Promise<'opened' | 'failed'> {
     try {
       await billing.openManage();
-      entitlement.refresh();
+      entitlement.refreshEntitlement();
       return 'opened';
     } catch (error) {
       logError(error);

@@ -40,7 +40,7 @@ export function createRefundService(
       }
       await markFailed(design.id, errorCode);
     }
-    entitlement.refresh();
+    entitlement.refreshEntitlement();
   }
 
   /** Resolves to false when the server gave no answer, so the refund is still in doubt. */

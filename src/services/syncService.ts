@@ -20,7 +20,7 @@ export function createSyncService(
 ) {
   function retryFailedWork(): void {
     if (stores.entitlement.getState().hasSyncFailed) {
-      entitlement.refresh();
+      entitlement.refreshEntitlement();
     }
     if (stores.purchase.getState().hasUnrecordedPurchase) {
       transactions.recordUnfinishedTransactions();
@@ -30,7 +30,7 @@ export function createSyncService(
 
   /** Returns the function that disconnects. */
   function connectToServer(): () => void {
-    entitlement.refresh();
+    entitlement.refreshEntitlement();
     transactions.recordUnfinishedTransactions();
     records.ensureLoaded().then(refunds.settlePendingRefunds, logError);
 

@@ -17,7 +17,7 @@ export function ConnectionNotice() {
     <InlineNotice
       icon="offline"
       message={t('connection.unreachable')}
-      action={{ label: t('common.retry'), onPress: () => entitlement.refresh() }}
+      action={{ label: t('common.retry'), onPress: () => entitlement.refreshEntitlement() }}
     />
   ) : null;
 }

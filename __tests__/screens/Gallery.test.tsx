@@ -1,7 +1,10 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
+import { DATABASE_NAME } from '../../src/db/database';
 import { renderApp } from '../support/renderApp';
+import { createTestDevice } from '../support/testDevice';
 import {
   DEFAULT_BRIEF,
   getButton,
@@ -99,4 +102,35 @@ test('deleting a compared design returns to the Gallery', async () => {
   await pressButtons('Open design B', 'Delete', 'Delete');
 
   expect(screen.getByText('1 design')).toBeOnTheScreen();
+});
+
+describe('while storage does not answer', () => {
+  const spyOnKeyListing = () => jest.spyOn(createAsyncStorage(DATABASE_NAME), 'getAllKeys');
+
+  afterEach(() => spyOnKeyListing().mockRestore());
+
+  test('a slow read shows a loading state', async () => {
+    const device = createTestDevice();
+    spyOnKeyListing().mockReturnValue(new Promise(() => {}));
+    await renderApp(device);
+
+    await pressButtons('See all');
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+
+  test('Retry after a failed read loads the designs', async () => {
+    const device = createTestDevice();
+    const errorLog = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const keyListing = spyOnKeyListing().mockRejectedValue(new Error('read failed'));
+    await renderApp(device);
+    await pressButtons('See all');
+    expect(screen.getByText("Your designs didn't load")).toBeOnTheScreen();
+
+    keyListing.mockRestore();
+    errorLog.mockRestore();
+    await pressButtons('Retry');
+
+    expect(screen.getByText('No designs yet')).toBeOnTheScreen();
+  });
 });

@@ -206,3 +206,26 @@ test('support states', async ({ app, page, launchApp, captureScreen }) => {
   await app.pressButton('Send message');
   await captureScreen('support-sent', 'Message sent');
 });
+
+for (const state of ['loading', 'load-failed'] as const) {
+  test(`stored designs: ${state}`, async ({ app, page, launchApp, captureScreen }) => {
+    await launchApp();
+    // AsyncStorage opens its IndexedDB database by this name. The request fails or never settles.
+    await page.addInitScript(shouldFail => {
+      const openDatabase = indexedDB.open.bind(indexedDB);
+      indexedDB.open = (name, version) => {
+        if (name !== 'lunula') {
+          return openDatabase(name, version);
+        }
+        if (shouldFail) {
+          throw new Error(`Opening name=${name} is disabled for this screenshot`);
+        }
+        return Object.create(IDBOpenDBRequest.prototype, { addEventListener: { value: () => {} } });
+      };
+    }, state === 'load-failed');
+    await app.restartApp();
+    await captureScreen(`home-${state}`, 'New design');
+    await app.pressButton('See all');
+    await captureScreen(`gallery-${state}`, 'Gallery');
+  });
+}

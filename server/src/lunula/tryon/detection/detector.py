@@ -2,11 +2,12 @@
 
 import math
 from pathlib import Path
+from statistics import fmean
 from typing import Self
 
 import numpy as np
 
-from lunula.tryon.detection.geometry import ImagePyramid
+from lunula.tryon.detection.geometry import ImagePyramid, NailPose
 from lunula.tryon.detection.locator import Locator, Proposal
 from lunula.tryon.detection.refiner import Refiner
 from lunula.tryon.detection.selection import select_nails
@@ -16,7 +17,9 @@ from lunula.tryon.options import PhotoKind
 LOCATOR_WEIGHTS_PATH = Path(__file__).parent / "weights" / "locator.onnx"
 REFINER_WEIGHTS_PATH = Path(__file__).parent / "weights" / "refiner.onnx"
 MIN_PROPOSAL_SCORE = 0.1
-MIN_FIRST_PASS_PROBABILITY = 0.2
+MIN_PROBABILITY = 0.15
+MAX_PASS_COUNT = 3
+MAX_FINAL_POSE_CHANGE = 0.14
 
 
 class NailDetector:
@@ -41,18 +44,31 @@ class NailDetector:
         return [candidate for candidate in candidates if candidate is not None]
 
     def _refine_proposal(self, pyramid: ImagePyramid, proposal: Proposal) -> DetectedNail | None:
+        """Repeat the refiner on its own pose until it sees a centred, upright nail."""
         if proposal.score < MIN_PROPOSAL_SCORE:
             return None
-        # The first pass corrects the pose, so that the second sees a centred, upright nail.
-        first = self._refiner.segment_nail(pyramid, proposal.pose)
-        if first is None or first.probability < MIN_FIRST_PASS_PROBABILITY:
-            return None
-        second = self._refiner.segment_nail(pyramid, first.pose)
-        if second is None:
-            return None
-        probability = (first.probability + second.probability) / 2
+        pose = proposal.pose
+        probabilities = []
+        for _ in range(MAX_PASS_COUNT):
+            segmentation = self._refiner.segment_nail(pyramid, pose)
+            if segmentation is None or segmentation.probability < MIN_PROBABILITY:
+                return None
+            probabilities.append(segmentation.probability)
+            if get_pose_change(pose, segmentation.pose) < MAX_FINAL_POSE_CHANGE:
+                break
+            pose = segmentation.pose
+        assert segmentation is not None
         return DetectedNail(
-            outline=second.outline,
-            direction=second.pose.direction.astype(np.float32),
-            confidence=probability * math.sqrt(proposal.score),
+            outline=segmentation.outline,
+            direction=segmentation.pose.direction.astype(np.float32),
+            confidence=fmean(probabilities) * math.sqrt(proposal.score),
         )
+
+
+def get_pose_change(before: NailPose, after: NailPose) -> float:
+    """Return the largest of the relative changes in centre, size and direction."""
+    return max(
+        math.dist(before.center, after.center) / after.size,
+        abs(math.log(after.size / before.size)),
+        math.dist(before.direction, after.direction),
+    )

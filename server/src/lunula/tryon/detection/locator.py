@@ -1,4 +1,4 @@
-"""The first stage: proposes nail poses from the whole photo, then from a view scaled to them."""
+"""The first stage: proposes nail poses from the whole photo and, in doubt, from a closer view."""
 
 import math
 from dataclasses import dataclass
@@ -20,6 +20,9 @@ DETAIL_PIXEL_COUNT = 448**2
 INPUT_SIDE_MULTIPLE = 32
 MAX_INPUT_SIDE = 1024
 MIN_SCORE = 0.08
+MIN_DOUBTFUL_SCORE = 0.25
+MIN_CLEAR_SCORE = 0.55
+NAILS_PER_LIMB = 5
 MAX_PROPOSAL_COUNT = 20
 SAME_NAIL_DISTANCE_RATIO = 0.5
 
@@ -56,8 +59,8 @@ class Locator:
         settings = VIEW_SETTINGS[kind]
         scale = math.sqrt(settings.overview_pixel_count / image_size.prod())
         overview = self._scan_region(pyramid, np.zeros(2), image_size, scale, is_mirrored=False)
-        if not overview:
-            return []
+        if not overview or is_conclusive(overview):
+            return overview
         origin, size, scale = get_detail_view(overview, image_size, settings)
         detail = self._scan_region(pyramid, origin, size, scale, is_mirrored=True)
         return merge_proposals(overview, detail)
@@ -89,6 +92,12 @@ class Locator:
             )
             proposals.append(Proposal(pose, float(scores[row, column])))
         return remove_duplicates(proposals)
+
+
+def is_conclusive(proposals: list[Proposal]) -> bool:
+    """Return whether `proposals` are whole sets of five clear nails, and nothing doubtful."""
+    scores = [item.score for item in proposals if item.score >= MIN_DOUBTFUL_SCORE]
+    return bool(scores) and len(scores) % NAILS_PER_LIMB == 0 and min(scores) >= MIN_CLEAR_SCORE
 
 
 def get_detail_view(

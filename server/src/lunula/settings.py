@@ -34,6 +34,11 @@ def count_available_cpus() -> int:
     return os.cpu_count() or 1
 
 
+def get_default_worker_count() -> int:
+    """Leave one CPU to the API process, which otherwise answers slowly under load."""
+    return max(1, count_available_cpus() - 1)
+
+
 class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True, extra="ignore")
 
@@ -49,7 +54,7 @@ class Settings(DatabaseSettings):
     log_level: LogLevel = "INFO"
     shutdown_timeout_seconds: PositiveInt = 30
 
-    render_worker_count: PositiveInt = Field(default_factory=count_available_cpus)
+    render_worker_count: PositiveInt = Field(default_factory=get_default_worker_count)
     render_queue_size_per_worker: int = Field(default=16, ge=0)
     upload_buffer_megabytes: PositiveInt = 512
 

@@ -34,14 +34,10 @@ class NailDetector:
         return cls(LOCATOR_WEIGHTS_PATH.read_bytes(), REFINER_WEIGHTS_PATH.read_bytes())
 
     def detect_nails(self, image: RgbImage, kind: PhotoKind) -> list[DetectedNail]:
-        return select_nails(self.find_candidates(image, kind))
-
-    def find_candidates(self, image: RgbImage, kind: PhotoKind) -> list[DetectedNail]:
-        """Return every segmented proposal, including weak and overlapping ones."""
         pyramid = ImagePyramid(image)
         proposals = self._locator.propose_nails(pyramid, kind)
         candidates = (self._refine_proposal(pyramid, proposal) for proposal in proposals)
-        return [candidate for candidate in candidates if candidate is not None]
+        return select_nails([candidate for candidate in candidates if candidate is not None])
 
     def _refine_proposal(self, pyramid: ImagePyramid, proposal: Proposal) -> DetectedNail | None:
         """Repeat the refiner on its own pose until it sees a centred, upright nail."""

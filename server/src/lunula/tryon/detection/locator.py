@@ -1,4 +1,4 @@
-"""The first stage: proposes nail poses from the whole photo and, in doubt, from a closer view."""
+"""The first stage: proposes nail poses from the whole photo and an optional detail view."""
 
 import math
 from dataclasses import dataclass
@@ -19,9 +19,9 @@ from lunula.tryon.options import PhotoKind
 DETAIL_PIXEL_COUNT = 448**2
 INPUT_SIDE_MULTIPLE = 32
 MAX_INPUT_SIDE = 1024
-MIN_SCORE = 0.08
-MIN_DOUBTFUL_SCORE = 0.25
-MIN_CLEAR_SCORE = 0.55
+MIN_PEAK_SCORE = 0.08
+MIN_AMBIGUOUS_SCORE = 0.25
+MIN_CONFIDENT_SCORE = 0.55
 NAILS_PER_LIMB = 5
 MAX_PROPOSAL_COUNT = 20
 SAME_NAIL_DISTANCE_RATIO = 0.5
@@ -81,7 +81,9 @@ class Locator:
         view = pyramid.warp(np.column_stack([np.diag(scales), offset]), *input_size.astype(int))
         [output] = self._network.run_inference(view)
         scores = apply_sigmoid(output[0])
-        is_peak = (scores >= MIN_SCORE) & (scores == cv2.dilate(scores, np.ones((3, 3), np.uint8)))
+        is_peak = (scores >= MIN_PEAK_SCORE) & (
+            scores == cv2.dilate(scores, np.ones((3, 3), np.uint8))
+        )
         proposals = []
         for row, column in np.argwhere(is_peak):
             center = (np.array([column, row]) + 0.5) * LOCATOR_STRIDE - 0.5
@@ -95,9 +97,9 @@ class Locator:
 
 
 def is_conclusive(proposals: list[Proposal]) -> bool:
-    """Return whether `proposals` are whole sets of five clear nails, and nothing doubtful."""
-    scores = [item.score for item in proposals if item.score >= MIN_DOUBTFUL_SCORE]
-    return bool(scores) and len(scores) % NAILS_PER_LIMB == 0 and min(scores) >= MIN_CLEAR_SCORE
+    """Return whether `proposals` has a multiple of five confident scores and no ambiguous one."""
+    scores = [item.score for item in proposals if item.score >= MIN_AMBIGUOUS_SCORE]
+    return bool(scores) and len(scores) % NAILS_PER_LIMB == 0 and min(scores) >= MIN_CONFIDENT_SCORE
 
 
 def get_detail_view(

@@ -4,8 +4,8 @@ import cv2
 
 from lunula.tryon.nail import DetectedNail
 
-MIN_CONFIDENCE_BY_POSITION = (0.58, 0.38, 0.38, 0.38, 0.28)
-"""Nails come in fives: the first of each five must be certain, and the last is expected."""
+MIN_CONFIDENCE_BY_INDEX = (0.58, 0.38, 0.38, 0.38, 0.28)
+"""Thresholds within each group of five nails: a sixth is unlikely, and a fifth is expected."""
 MAX_OVERLAP_RATIO = 0.4
 MIN_WIDTH = 3
 MAX_LENGTH_TO_WIDTH_RATIO = 10
@@ -15,8 +15,8 @@ def select_nails(candidates: list[DetectedNail]) -> list[DetectedNail]:
     """Return the accepted candidates in order of descending confidence."""
     nails: list[DetectedNail] = []
     for candidate in sorted(filter(is_drawable, candidates), key=lambda nail: -nail.confidence):
-        position = len(nails) % len(MIN_CONFIDENCE_BY_POSITION)
-        if candidate.confidence < MIN_CONFIDENCE_BY_POSITION[position]:
+        index = len(nails) % len(MIN_CONFIDENCE_BY_INDEX)
+        if candidate.confidence < MIN_CONFIDENCE_BY_INDEX[index]:
             break
         if all(get_overlap_ratio(candidate, nail) <= MAX_OVERLAP_RATIO for nail in nails):
             nails.append(candidate)
@@ -24,7 +24,7 @@ def select_nails(candidates: list[DetectedNail]) -> list[DetectedNail]:
 
 
 def is_drawable(nail: DetectedNail) -> bool:
-    """Reject slivers that the renderer would skip, so that a design always changes the photo."""
+    """Reject outlines too thin to render, so that the nail check matches the design."""
     width, length = sorted(cv2.minAreaRect(nail.outline)[1])
     return width >= MIN_WIDTH and length <= MAX_LENGTH_TO_WIDTH_RATIO * width
 
